@@ -1,0 +1,12 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod uses `export * as`, which Metro's preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    // The worklets plugin must be last.
+    'react-native-worklets/plugin',
+  ],
+  env: {
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
+};
