@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+import { getTextDirection } from '../../domain/languages';
+import { useLanguage } from '../../hooks/useLanguage';
+import { createThemedStyles } from '../../theme';
+import { ConfirmProvider } from './ConfirmProvider';
+import { DirectionView } from './direction';
+import { OverlayHost, OverlayProvider } from './OverlayHost';
+import { ToastProvider } from './ToastProvider';
+
+/**
+ * Overlays render here, so every provider that their content reads (theme, i18n,
+ * services, queries, safe area, keyboard) must be above this component.
+ */
+export function UiProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <DirectionView
+      direction={getTextDirection(useLanguage())}
+      style={styles.root}
+    >
+      <ToastProvider>
+        <OverlayProvider>
+          <ConfirmProvider>
+            <OverlayHost>{children}</OverlayHost>
+          </ConfirmProvider>
+        </OverlayProvider>
+      </ToastProvider>
+    </DirectionView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  root: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+}));

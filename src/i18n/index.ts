@@ -1,0 +1,4 @@
+export * from './createFormatters';
+export * from './createI18n';
+export * from './createPhraseFormatters';
+export * from './getErrorMessage';

@@ -1,0 +1,5 @@
+export * from './colors';
+export * from './createThemedStyles';
+export * from './severityIcons';
+export * from './ThemeProvider';
+export * from './tokens';
