@@ -29,12 +29,31 @@ export const annotationSchema = z.object({
   z: z.int(),
 });
 
-/** All annotations of the photo whose id is `id`. */
+/** All annotations of one photo. `id` equals `photoId`. */
 export const photoAnnotationsSchema = z.object({
   id: idSchema,
+  photoId: idSchema,
   annotations: z.array(annotationSchema).max(COUNT_LIMITS.annotationLimit),
 });
 
 export type Annotation = z.infer<typeof annotationSchema>;
 export type AnnotationKind = Annotation['kind'];
 export type PhotoAnnotations = z.infer<typeof photoAnnotationsSchema>;
+
+/** The canonical form that a photo's `annotationsHash` covers. */
+export function serializeAnnotations(annotations: Annotation[]): string {
+  return JSON.stringify(
+    annotations.map(
+      ({ id, kind, points, color, text, number, scale, z: order }) => [
+        id,
+        kind,
+        points,
+        color,
+        text,
+        number,
+        scale,
+        order,
+      ],
+    ),
+  );
+}

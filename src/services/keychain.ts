@@ -14,10 +14,7 @@ export interface AuthenticationPrompt {
 
 /** `unavailable` means that the device has no usable screen lock. */
 export type AuthenticationResult =
-  | 'authenticated'
-  | 'cancelled'
-  | 'failed'
-  | 'unavailable';
+  'authenticated' | 'cancelled' | 'failed' | 'unavailable';
 
 /** The app lock: a disposable keychain entry behind biometrics or passcode. */
 export interface DeviceAuthenticator {

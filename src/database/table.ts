@@ -1,0 +1,85 @@
+import type { z } from 'zod';
+import type { Entity, StoredRow } from '../domain/storedRow';
+import type { RowCipher } from '../encryption/rowCipher';
+import { AppError } from '../domain/errors';
+import type { SqlRow, SqlValue } from '../services/sqlDriver';
+
+export type TableName =
+  | 'settings'
+  | 'entitlement'
+  | 'businessProfile'
+  | 'reportCounters'
+  | 'customers'
+  | 'equipment'
+  | 'records'
+  | 'photos'
+  | 'photoAnnotations'
+  | 'audioNotes'
+  | 'measurements'
+  | 'actions'
+  | 'visitReports'
+  | 'visitEntries'
+  | 'signatures'
+  | 'reportSnapshots';
+
+export interface Table<Value extends Entity> {
+  name: TableName;
+  schema: z.ZodType<Value>;
+  /** The id fields stored as plaintext columns. The rest is the payload. */
+  links: readonly string[];
+}
+
+/** In the order of `encodeRow`'s values. */
+export function getColumns(table: Table<Entity>): string[] {
+  return ['id', ...table.links, 'payload'];
+}
+
+export function validateEntity<Value extends Entity>(
+  table: Table<Value>,
+  entity: Value,
+): Value {
+  const result = table.schema.safeParse(entity);
+  if (!result.success) {
+    const paths = result.error.issues.map(issue => issue.path.join('.'));
+    throw new AppError(
+      'invalidInput',
+      `Invalid fields for table=${table.name}: ${paths.join(', ')}`,
+    );
+  }
+  return result.data;
+}
+
+export async function encodeRow(
+  cipher: RowCipher,
+  table: Table<Entity>,
+  entity: Entity,
+): Promise<SqlValue[]> {
+  const fields: Record<string, unknown> = { ...entity };
+  const plaintextValues = ['id', ...table.links].map(column => {
+    const value = fields[column] as string | null;
+    delete fields[column];
+    return value;
+  });
+  const payload = await cipher.encryptPayload(table.name, entity.id, fields);
+  return [...plaintextValues, payload];
+}
+
+/** An authenticated payload was validated on write, so it is not again. */
+export async function decodeRow<Value extends Entity>(
+  cipher: RowCipher,
+  table: Table<Value>,
+  row: SqlRow,
+): Promise<StoredRow<Value>> {
+  const id = row.id as string;
+  const links: Record<string, string | null> = {};
+  for (const column of table.links) {
+    links[column] = row[column] as string | null;
+  }
+  try {
+    const payload = row.payload as string;
+    const fields = await cipher.decryptPayload(table.name, id, payload);
+    return Object.assign(fields, links, { id }) as unknown as Value;
+  } catch {
+    return { id, isUnreadable: true, tableName: table.name, links };
+  }
+}

@@ -1,0 +1,99 @@
+import { QueryClient, type Query } from '@tanstack/react-query';
+import type { TableName } from '../database/table';
+import type { RowChange } from '../database/Transaction';
+import type { Entity } from '../domain/storedRow';
+import type { AppContext } from '../usecases/appContext';
+import {
+  loadList,
+  type ListName,
+  type ListRows,
+} from '../usecases/lists/loadList';
+
+export type StoredQueryMeta = { tables?: readonly TableName[] };
+
+/** Applies a change to a newest-first list. Applying it again has no effect. */
+function applyChange(rows: Entity[], change: RowChange): Entity[] {
+  const index = rows.findIndex(row => row.id === change.id);
+  if (index === -1) {
+    return change.kind === 'insert' ? [change.entity].concat(rows) : rows;
+  }
+  const result = rows.slice();
+  if (change.kind === 'delete') {
+    result.splice(index, 1);
+  } else {
+    result[index] = change.entity;
+  }
+  return result;
+}
+
+/** The query of a whole table: loaded once, then patched by each commit. */
+export function getListQuery<Name extends ListName>(
+  context: AppContext,
+  name: Name,
+): {
+  queryKey: ['list', Name];
+  queryFn(): Promise<ListRows<Name>>;
+  gcTime: number;
+  structuralSharing: false;
+} {
+  return {
+    queryKey: ['list', name],
+    async queryFn() {
+      // Commits can land while the selected rows are being decrypted.
+      const missedChanges: RowChange[] = [];
+      const unsubscribe = context.database.subscribe(changes =>
+        missedChanges.push(
+          ...changes.filter(change => change.tableName === name),
+        ),
+      );
+      try {
+        const rows = await loadList(context, name);
+        return missedChanges.reduce<Entity[]>(
+          applyChange,
+          rows,
+        ) as ListRows<Name>;
+      } finally {
+        unsubscribe();
+      }
+    },
+    gcTime: Infinity,
+    structuralSharing: false,
+  };
+}
+
+async function refreshQueries(
+  queryClient: QueryClient,
+  changes: RowChange[],
+): Promise<void> {
+  for (const change of changes) {
+    queryClient.setQueryData<Entity[]>(
+      ['list', change.tableName],
+      rows => rows && applyChange(rows, change),
+    );
+  }
+  const changedTables = new Set(changes.map(change => change.tableName));
+  const predicate = (query: Query): boolean => {
+    const { tables = [] }: StoredQueryMeta = query.meta ?? {};
+    return tables.some(table => changedTables.has(table));
+  };
+  // Invalidation alone would let a first load finish with the earlier rows.
+  await queryClient.cancelQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate });
+}
+
+/** A cache that follows every commit, so no mutation has to invalidate it. */
+export function createQueryClient(context: AppContext): QueryClient {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: Infinity,
+        gcTime: 0,
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  context.database.subscribe(changes => refreshQueries(queryClient, changes));
+  return queryClient;
+}

@@ -1,0 +1,41 @@
+import type { RowReader } from '../database/RowReader';
+import { serializeAnnotations, type Annotation } from '../domain/annotation';
+import { AppError } from '../domain/errors';
+import type { PhotoImage } from '../domain/photo';
+import { isReadable } from '../domain/storedRow';
+import { hashText, type CryptoServices } from '../encryption/primitives';
+import { tables } from './tables';
+
+export function hashAnnotations(
+  services: CryptoServices,
+  annotations: Annotation[],
+): Promise<string> {
+  return hashText(services, serializeAnnotations(annotations));
+}
+
+/**
+ * Resolves only to the annotations that `photo.annotationsHash` names. A
+ * missing row is never treated as "no annotations", which would drop masks.
+ */
+export async function readAnnotations(
+  services: CryptoServices,
+  reader: RowReader,
+  photo: PhotoImage,
+): Promise<Annotation[]> {
+  const row = await reader.find(tables.photoAnnotations, photo.id);
+  if (row === null || !isReadable(row)) {
+    throw new AppError(
+      'annotationsUnreadable',
+      `Annotations of photoId=${photo.id} are missing or unreadable`,
+    );
+  }
+  if (
+    (await hashAnnotations(services, row.annotations)) !== photo.annotationsHash
+  ) {
+    throw new AppError(
+      'contentChanged',
+      `Annotations of photoId=${photo.id} do not match annotationsHash`,
+    );
+  }
+  return row.annotations;
+}
