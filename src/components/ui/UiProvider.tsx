@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StatusBar } from 'react-native';
 import { getTextDirection } from '../../domain/languages';
 import { useLanguage } from '../../hooks/useLanguage';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, useTheme } from '../../theme';
 import { ConfirmProvider } from './ConfirmProvider';
 import { DirectionView } from './direction';
 import { OverlayHost, OverlayProvider } from './OverlayHost';
@@ -17,11 +18,15 @@ export function UiProvider({
   children: ReactNode;
 }): ReactElement {
   const styles = useStyles();
+  const { colorScheme } = useTheme();
   return (
     <DirectionView
       direction={getTextDirection(useLanguage())}
       style={styles.root}
     >
+      <StatusBar
+        barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'}
+      />
       <ToastProvider>
         <OverlayProvider>
           <ConfirmProvider>

@@ -1,5 +1,6 @@
 export * from './ActionSheet';
 export * from './AppBar';
+export * from './AppMark';
 export * from './Badge';
 export * from './Banner';
 export * from './Button';
@@ -17,6 +18,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';
 export * from './ListRow';
+export * from './OptionRow';
 export * from './OptionSheet';
 export { Portal } from './OverlayHost';
 export * from './Pressable';
