@@ -1,0 +1,86 @@
+import type { Equipment } from './equipment';
+import {
+  isOverdue,
+  type FieldRecord,
+  type Severity,
+  type Status,
+} from './record';
+import { isReadable, type StoredRow } from './storedRow';
+import { createSearchText } from './textSearch';
+
+/** An empty list accepts every value. */
+export interface RecordFilter {
+  statuses: Status[];
+  severities: Severity[];
+  isOverdueOnly: boolean;
+}
+
+export const NO_FILTER: RecordFilter = {
+  statuses: [],
+  severities: [],
+  isOverdueOnly: false,
+};
+
+export function isFilterActive(filter: RecordFilter): boolean {
+  return (
+    filter.statuses.length > 0 ||
+    filter.severities.length > 0 ||
+    filter.isOverdueOnly
+  );
+}
+
+/** An unreadable row matches no active filter. */
+export function filterRecords(
+  records: StoredRow<FieldRecord>[],
+  filter: RecordFilter,
+  today: string,
+): StoredRow<FieldRecord>[] {
+  if (!isFilterActive(filter)) {
+    return records;
+  }
+  const { statuses, severities, isOverdueOnly } = filter;
+  return records.filter(
+    record =>
+      isReadable(record) &&
+      (statuses.length === 0 || statuses.includes(record.status)) &&
+      (severities.length === 0 || severities.includes(record.severity)) &&
+      (!isOverdueOnly || isOverdue(record, today)),
+  );
+}
+
+export function countOverdueRecords(
+  records: StoredRow<FieldRecord>[],
+  today: string,
+): number {
+  return records.filter(
+    record =>
+      'deadline' in record &&
+      record.deadline !== null &&
+      isOverdue(record, today),
+  ).length;
+}
+
+/**
+ * Returns a function that gives a record's search text: its title and its
+ * equipment. It is memoized per row, so a commit normalizes one record only.
+ */
+export function createSearchTextGetter(
+  equipmentById: Map<string, Equipment>,
+): (record: StoredRow<FieldRecord>) => string {
+  const searchTexts = new WeakMap<FieldRecord, string>();
+  return record => {
+    if (!isReadable(record)) {
+      return '';
+    }
+    let searchText = searchTexts.get(record);
+    if (searchText === undefined) {
+      const equipment = equipmentById.get(record.equipmentId ?? '');
+      const equipmentFields = equipment
+        ? [equipment.name, equipment.serial, equipment.locationText]
+        : [];
+      searchText = createSearchText([record.title, ...equipmentFields]);
+      searchTexts.set(record, searchText);
+    }
+    return searchText;
+  };
+}
