@@ -1,4 +1,4 @@
-import type { Canvas, CanvasKit } from 'canvaskit-wasm';
+import type { Canvas, CanvasKit, Image } from 'canvaskit-wasm';
 import { loadCanvasKit } from './canvasKit';
 import { type ExifOptions, type ExifOrientation, insertExif } from './exif';
 
@@ -54,22 +54,28 @@ function getImageInfo(canvasKit: CanvasKit, width: number, height: number) {
   };
 }
 
-/** Opaque RGBA pixels from a xorshift generator. */
-export function createNoisePixels(
-  pixelCount: number,
+/** Opaque pixels from a xorshift generator. The caller deletes the image. */
+export function createNoiseImage(
+  canvasKit: CanvasKit,
+  width: number,
+  height: number,
   seed: number,
-): Uint8Array {
+): Image {
   /* eslint-disable no-bitwise */
-  const pixels = new Uint32Array(pixelCount);
+  const pixels = new Uint32Array(width * height);
   let state = Math.imul(seed + 1, 0x9e3779b1);
-  for (let index = 0; index < pixelCount; index++) {
+  for (let index = 0; index < pixels.length; index++) {
     state ^= state << 13;
     state ^= state >>> 17;
     state ^= state << 5;
     pixels[index] = state | 0xff000000;
   }
   /* eslint-enable no-bitwise */
-  return new Uint8Array(pixels.buffer);
+  return canvasKit.MakeImage(
+    getImageInfo(canvasKit, width, height),
+    new Uint8Array(pixels.buffer),
+    width * 4,
+  )!;
 }
 
 function drawFill(
@@ -99,11 +105,7 @@ function drawFill(
     canvas.drawRect(canvasKit.XYWHRect(x, y, width, height), paint);
     paint.delete();
   } else {
-    const noise = canvasKit.MakeImage(
-      getImageInfo(canvasKit, width, height),
-      createNoisePixels(width * height, fill.noiseSeed),
-      width * 4,
-    )!;
+    const noise = createNoiseImage(canvasKit, width, height, fill.noiseSeed);
     canvas.drawImage(noise, x, y);
     noise.delete();
   }
