@@ -1,0 +1,4 @@
+// PLACEHOLDER, owner: voice
+export function VoiceNoteRecorderScreen(): null {
+  return null;
+}
