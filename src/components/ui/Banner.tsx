@@ -111,6 +111,7 @@ const styles = StyleSheet.create({
   action: {
     justifyContent: 'center',
     maxWidth: '100%',
+    paddingVertical: spacing.md,
     marginVertical: -spacing.md,
   },
   actionLabel: { textDecorationLine: 'underline' },

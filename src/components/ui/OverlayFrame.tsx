@@ -1,14 +1,10 @@
-import {
-  useLayoutEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { Keyboard, Pressable, StyleSheet, TextInput, View } from 'react-native';
+import { type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radius, shadows, spacing } from '../../theme';
+import { useAnnouncement } from './useAnnouncement';
 import { useEntrance } from './useEntrance';
 
 interface OverlayFrameProps {
@@ -37,11 +33,7 @@ export function OverlayFrame({
   }));
   const isSheet = variant === 'sheet';
 
-  // Read during the first render, before a field in the overlay takes the focus.
-  const [coveredInput] = useState(() =>
-    TextInput.State.currentlyFocusedInput?.(),
-  );
-  useLayoutEffect(() => coveredInput?.blur(), [coveredInput]);
+  useAnnouncement(label);
 
   return (
     <>

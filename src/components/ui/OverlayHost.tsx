@@ -13,7 +13,14 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { ErrorBoundary } from 'react-error-boundary';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { ThemeContext, useTheme } from '../../theme';
 
 interface Overlay {
@@ -127,21 +134,36 @@ export function Portal({ onDismiss, children }: PortalProps): null {
   const theme = useTheme();
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
+  const [failure, setFailure] = useState<{ error: unknown } | null>(null);
 
   useLayoutEffect(() => {
     const content = (
       <ThemeContext value={theme}>
         <NavigationContext value={navigation}>
           <NavigationRouteContext value={route}>
-            {children}
+            <ErrorBoundary
+              fallback={null}
+              onError={error => setFailure({ error })}
+            >
+              {children}
+            </ErrorBoundary>
           </NavigationRouteContext>
         </NavigationContext>
       </ThemeContext>
     );
     registry.setOverlay({ id, content, onDismiss });
   }, [children, id, navigation, onDismiss, registry, route, theme]);
-  useLayoutEffect(() => () => registry.removeOverlay(id), [id, registry]);
 
+  useLayoutEffect(() => {
+    // Runs before the host mounts the content, which can then take the focus.
+    Keyboard.dismiss();
+    return () => registry.removeOverlay(id);
+  }, [id, registry]);
+
+  if (failure) {
+    // Hands a failure in the content to the error boundary of the caller's screen.
+    throw failure.error;
+  }
   return null;
 }
 

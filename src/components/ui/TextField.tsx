@@ -69,7 +69,6 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const [isEditRefused, setIsEditRefused] = useState(false);
-  const [contentHeight, setContentHeight] = useState(0);
 
   function applyEdit(nextText: string): void {
     const exceedsLimit =
@@ -86,9 +85,7 @@ export function TextField({
       ? t('common.validation.maxLength', { max: formatInteger(maxLength) })
       : error;
   const isOutlined = variant === 'outlined';
-  const initialHeight =
-    minLineCount * typography.body.lineHeight + 2 * spacing.md;
-  const minHeight = Math.max(initialHeight, text === '' ? 0 : contentHeight);
+  const minHeight = minLineCount * typography.body.lineHeight + 2 * spacing.md;
 
   return (
     <Field
@@ -119,11 +116,6 @@ export function TextField({
           onChangeText={applyEdit}
           multiline={multiline}
           secureTextEntry={secureTextEntry && !isRevealed}
-          onContentSizeChange={
-            multiline
-              ? event => setContentHeight(event.nativeEvent.contentSize.height)
-              : undefined
-          }
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);
@@ -184,6 +176,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
     paddingHorizontal: 0,
   },
-  multiline: { textAlignVertical: 'top' },
+  // Phones grow a multiline input by themselves; a browser needs `fieldSizing`.
+  multiline: { textAlignVertical: 'top', fieldSizing: 'content' },
   paragraph: { lineHeight: typography.body.lineHeight },
 }));

@@ -7,7 +7,7 @@ import { createThemedStyles } from '../../theme';
 export function LaunchScreen(): ReactElement {
   return (
     <View style={useStyles().screen}>
-      <AppMark size={96} />
+      <AppMark size={120} />
     </View>
   );
 }
