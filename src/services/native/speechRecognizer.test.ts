@@ -100,6 +100,21 @@ test('does not listen when stopped during the permission prompt', async () => {
   expect(nativeModule.startSpeech).not.toHaveBeenCalled();
 });
 
+test('defers stop until the speech permission prompt has closed', async () => {
+  nativeModule.startSpeech.mockImplementationOnce((_locale, callback) =>
+    setTimeout(callback, 10_000),
+  );
+  startDictation();
+  await jest.advanceTimersByTimeAsync(0);
+
+  recognizer.stop();
+  await jest.advanceTimersByTimeAsync(9_000);
+  expect(nativeModule.stopSpeech).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(nativeModule.stopSpeech).toHaveBeenCalledTimes(1);
+});
+
 test('waits for the final result after stop', async () => {
   const events = await startDictation();
 

@@ -36,6 +36,7 @@ async function loadVoice(): Promise<Voice> {
 class DictationSession {
   private partialText = '';
   private isStopping = false;
+  private starting: Promise<unknown> | undefined;
   private ending: Promise<void> | undefined;
   private voice: Voice | undefined;
   private onEnding: (() => void) | undefined;
@@ -60,10 +61,13 @@ class DictationSession {
     // Stopping before any speech is reported as an error.
     voice.onSpeechError = ({ error }) =>
       this.end(this.isStopping ? null : toFailure(error?.code));
-    await voice.start(locale).catch(() => this.end('failed'));
+    this.starting = voice.start(locale).catch(() => this.end('failed'));
+    await this.starting;
   }
 
   async stop(): Promise<void> {
+    // iOS starts listening after its permission prompt, even if stopped meanwhile.
+    await this.starting;
     const { voice } = this;
     if (voice && !this.ending && !this.isStopping) {
       this.isStopping = true;
