@@ -151,6 +151,10 @@ const DIRECTION_MESSAGE = 'Use start and end, which follow the text direction.';
 const STYLE_CONTEXT =
   ':matches(CallExpression[callee.object.name="StyleSheet"], CallExpression[callee.name=/Styles/], JSXAttribute[name.name=/[sS]tyle$/])';
 
+const TEXT_MESSAGE = 'User-facing text must come from t()';
+const TEXT_PROP =
+  /^(aria-label|aria-valuetext|accessibilityHint|label|title|subtitle|message|placeholder|description|caption|hint|text|alt|.+(Label|Title|Message|Text))$/;
+
 const viewRules = {
   'no-restricted-syntax': [
     'error',
@@ -163,22 +167,22 @@ const viewRules = {
       selector: `${STYLE_CONTEXT} Property[key.name=/^(left|right)$/]`,
       message: DIRECTION_MESSAGE,
     },
+    // The i18next rule skips elements inside props such as `footer`.
+    {
+      selector: `JSXAttribute JSXElement :matches(JSXText, JSXAttribute[name.name=${TEXT_PROP}] > Literal)[value=/[A-Za-z]/]`,
+      message: TEXT_MESSAGE,
+    },
   ],
   'i18next/no-literal-string': [
     'error',
     {
       mode: 'jsx-only',
-      'jsx-attributes': {
-        include: [
-          '(aria-)?label',
-          'aria-valuetext',
-          '(.*[a-z])(Label|Title|Message|Hint|Text)',
-          'title|subtitle|message|placeholder|description|caption|hint|text|alt',
-        ],
-      },
+      'jsx-attributes': { include: [TEXT_PROP] },
+      'object-properties': { include: [TEXT_PROP] },
       words: { exclude: [/^[^\p{L}]*$/u] },
-      callees: { include: ['a^'] },
-      message: 'User-facing text must come from t()',
+      // Except for `map`, a call's arguments are keys and options, not text.
+      callees: { exclude: [/^(?![^]*\.map$)/] },
+      message: TEXT_MESSAGE,
     },
   ],
 };
@@ -190,13 +194,14 @@ module.exports = {
   ignorePatterns: ['android/', 'ios/', 'build/', 'coverage/', 'test-results/'],
   overrides: [
     ...layerOverrides,
+    { files: 'src/**', excludedFiles: TEST_FILES, rules: hermesRules },
     {
       files: 'src/**',
-      excludedFiles: TEST_FILES,
-      rules: { ...hermesRules, ...viewRules },
+      excludedFiles: [...TEST_FILES, 'src/services/**'],
+      rules: viewRules,
     },
     {
-      files: ['*.mjs', '*.mts'],
+      files: ['*.cjs', '*.mjs', '*.mts'],
       parser: '@typescript-eslint/parser',
       parserOptions: { sourceType: 'module' },
       env: { node: true },

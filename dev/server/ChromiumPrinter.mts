@@ -13,7 +13,12 @@ export class ChromiumPrinter {
   private browser: Promise<Browser> | null = null;
 
   async printHtml(html: string, layout: PageLayout): Promise<Uint8Array> {
-    this.browser ??= chromium.launch({ executablePath: findChromium() });
+    this.browser ??= chromium
+      .launch({ executablePath: findChromium() })
+      .catch(error => {
+        this.browser = null;
+        throw error;
+      });
     const browser = await this.browser;
     const page = await browser.newPage({
       javaScriptEnabled: false,

@@ -69,7 +69,7 @@ html[data-font-scale='2'] :is([style*='Ionicons'], #system-bars) {
   position: absolute;
   inset: 0;
   z-index: 100000;
-  color: #e2d7c5;
+  color: #fff;
   mix-blend-mode: difference;
   pointer-events: none;
 }

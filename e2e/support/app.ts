@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Request } from '@playwright/test';
 import type { PreviewControls } from '../../dev/previewControls';
 import { loadTranslator } from './translator';
 
@@ -6,8 +6,14 @@ export type Controls = Partial<PreviewControls>;
 
 const STARTUP_TIMEOUT_MS = 120_000;
 
-/** Fails at once when a module does not load, instead of timing out. */
-async function waitUntilMounted(page: Page): Promise<void> {
+/** Fails at once when a module does not load, and names the failed requests. */
+async function loadPreview(page: Page, url: string): Promise<void> {
+  const failures: string[] = [];
+  function recordFailure(request: Request): void {
+    failures.push(`${request.failure()?.errorText} ${request.url()}`);
+  }
+  page.on('requestfailed', recordFailure);
+  await page.goto(url, { waitUntil: 'commit' });
   const result = await page.waitForFunction(
     () =>
       window.preview !== undefined ||
@@ -16,8 +22,11 @@ async function waitUntilMounted(page: Page): Promise<void> {
     { timeout: STARTUP_TIMEOUT_MS },
   );
   const outcome = await result.jsonValue();
+  page.off('requestfailed', recordFailure);
   if (outcome !== true) {
-    throw new Error(`The preview failed to start: ${outcome}`);
+    throw new Error(
+      [`The preview failed to start: ${outcome}`, ...failures].join('\n'),
+    );
   }
 }
 
@@ -31,8 +40,7 @@ export async function launchApp(
     systemBars: 'shown',
     ...controls,
   });
-  await page.goto(`/?${query}`, { waitUntil: 'commit' });
-  await waitUntilMounted(page);
+  await loadPreview(page, `/?${query}`);
 }
 
 /** Loads the preview, passes first run if it appears, and waits for the tabs. */
@@ -71,6 +79,5 @@ export async function restartApp(
   for (const [name, value] of Object.entries(controls)) {
     url.searchParams.set(name, value);
   }
-  await page.goto(url.href, { waitUntil: 'commit' });
-  await waitUntilMounted(page);
+  await loadPreview(page, url.href);
 }
