@@ -1,0 +1,96 @@
+import {
+  FilterMode,
+  ImageFormat,
+  MipmapMode,
+  Skia,
+  type SkCanvas,
+  type SkImage,
+} from '@shopify/react-native-skia';
+import { AppError } from '../domain/errors';
+import type { Size } from '../domain/photoGeometry';
+
+export interface EncodedImage extends Size {
+  bytes: Uint8Array;
+}
+
+/** Skia's pixel memory is invisible to the garbage collector. */
+export function withDisposal<Resource extends { dispose(): void }, Result>(
+  resource: Resource,
+  work: (resource: Resource) => Result,
+): Result {
+  try {
+    return work(resource);
+  } finally {
+    resource.dispose();
+  }
+}
+
+export function getImageSize(image: SkImage): Size {
+  return { width: image.width(), height: image.height() };
+}
+
+/**
+ * The image is upright, and its pixels are decoded when it is first drawn. The
+ * caller disposes it.
+ */
+export function openImage(bytes: Uint8Array): SkImage {
+  // On a phone, `fromBytes` copies the whole buffer behind a view.
+  const tightBytes =
+    bytes.length === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes);
+  const image = withDisposal(Skia.Data.fromBytes(tightBytes), data =>
+    Skia.Image.MakeImageFromEncoded(data),
+  );
+  if (image === null) {
+    throw new AppError(
+      'imageCorrupt',
+      `Skia rejects the image of byteCount=${bytes.length}`,
+    );
+  }
+  return image;
+}
+
+/** Draws on the CPU, which has no texture limit. The caller disposes the result. */
+export function renderImage(
+  { width, height }: Size,
+  draw: (canvas: SkCanvas) => void,
+): SkImage {
+  const surface = Skia.Surface.Make(width, height);
+  if (surface === null) {
+    throw new Error(
+      `Surface allocation failed: width=${width} height=${height}`,
+    );
+  }
+  return withDisposal(surface, () => {
+    draw(surface.getCanvas());
+    return surface.makeImageSnapshot();
+  });
+}
+
+/** Mipmaps average the source pixels that bilinear sampling alone would skip. */
+export function drawScaledImage(
+  canvas: SkCanvas,
+  image: SkImage,
+  size: Size,
+): void {
+  canvas.drawImageRectOptions(
+    image,
+    { x: 0, y: 0, ...getImageSize(image) },
+    { x: 0, y: 0, ...size },
+    FilterMode.Linear,
+    MipmapMode.Linear,
+  );
+}
+
+/** The caller disposes the result. */
+export function scaleImage(image: SkImage, size: Size): SkImage {
+  return renderImage(size, canvas => drawScaledImage(canvas, image, size));
+}
+
+/** The result carries no metadata. */
+export function encodeJpeg(image: SkImage, quality: number): Uint8Array {
+  const bytes = image.encodeToBytes(ImageFormat.JPEG, quality);
+  if (!bytes) {
+    throw new Error(`JPEG encoding failed: quality=${quality}`);
+  }
+  return bytes;
+}

@@ -1,0 +1,39 @@
+import { createFileName } from '../../domain/fileName';
+import { requireItem } from '../../domain/lists';
+import type { RecordDetail } from '../../domain/recordDetail';
+import { REPORT_FORMATS } from '../../imaging/renditionFormats';
+import { writeTemporaryFile } from '../../storage/plaintextFiles';
+import type { AppContext } from '../appContext';
+import { requireCurrentApproval } from '../approval/requireCurrentApproval';
+import type { PhotoReference } from './editPhoto';
+
+/** Shares flattened pixels only: masks are opaque, and no metadata remains. */
+export async function sharePhoto(
+  context: AppContext,
+  { id, recordId }: PhotoReference,
+): Promise<void> {
+  const { services, renditions } = context;
+  const { detail, snapshot } = await requireCurrentApproval(context, {
+    kind: 'record',
+    id: recordId,
+  });
+  const { record, photos } = detail as RecordDetail;
+  const photo = requireItem(photos, id);
+  const bytes = await renditions.getFlattenedImage(photo, REPORT_FORMATS.high);
+  const fileName = createFileName(
+    `${snapshot.reportNumber}-${photo.position + 1}`,
+    record.title,
+    'jpg',
+  );
+  const file = await writeTemporaryFile(services, fileName, bytes);
+  try {
+    // The receiver may read the file later, so it stays until the next startup.
+    await services.shareSheet.shareFile({
+      path: file.path,
+      mimeType: 'image/jpeg',
+    });
+  } catch (error) {
+    await file.release();
+    throw error;
+  }
+}
