@@ -1,4 +1,4 @@
-import type { Entity } from '../domain/storedRow';
+import { isReadable, type Entity, type StoredRow } from '../domain/storedRow';
 import { RowReader } from './RowReader';
 import {
   encodeRow,
@@ -7,6 +7,9 @@ import {
   type Table,
   type TableName,
 } from './table';
+
+/** SQLite's limit before version 3.32. */
+const MAX_PARAMETER_COUNT = 999;
 
 /** Rows changed by a foreign key action are not reported. */
 export type RowChange = { tableName: TableName; id: string } & (
@@ -18,19 +21,42 @@ export class Transaction extends RowReader {
   /** Run after the commit and outside the database mutex. Must not reject. */
   readonly afterCommitTasks: (() => Promise<void>)[] = [];
 
-  async insert<Value extends Entity>(
+  insert<Value extends Entity>(
     table: Table<Value>,
     value: Value,
   ): Promise<void> {
-    const entity = validateEntity(table, value);
+    return this.insertAll(table, [value]);
+  }
+
+  /** Inserts in order, many rows per statement. An unreadable row stays so. */
+  async insertAll<Value extends Entity>(
+    table: Table<Value>,
+    rows: StoredRow<Value>[],
+  ): Promise<void> {
     const columns = getColumns(table);
-    await this.execute(
-      `INSERT INTO ${table.name} (${columns.join(', ')})
-        VALUES (${columns.map(() => '?').join(', ')})`,
-      await encodeRow(this.cipher, table, entity),
-    );
-    const { id } = entity;
-    this.changes.push({ kind: 'insert', tableName: table.name, id, entity });
+    const placeholders = `(${columns.map(() => '?').join(', ')})`;
+    const batchSize = Math.floor(MAX_PARAMETER_COUNT / columns.length);
+    for (let start = 0; start < rows.length; start += batchSize) {
+      const entities = rows
+        .slice(start, start + batchSize)
+        .map(row => (isReadable(row) ? validateEntity(table, row) : row));
+      const values = await Promise.all(
+        entities.map(entity => encodeRow(this.cipher, table, entity)),
+      );
+      await this.execute(
+        `INSERT INTO ${table.name} (${columns.join(', ')})
+          VALUES ${entities.map(() => placeholders).join(', ')}`,
+        values.flat(),
+      );
+      for (const entity of entities) {
+        this.changes.push({
+          kind: 'insert',
+          tableName: table.name,
+          id: entity.id,
+          entity,
+        });
+      }
+    }
   }
 
   /** The row must exist. */

@@ -1,8 +1,11 @@
 import type { z } from 'zod';
-import type { Entity, StoredRow } from '../domain/storedRow';
-import type { RowCipher } from '../encryption/rowCipher';
 import { AppError } from '../domain/errors';
+import { isUnreadable, type Entity, type StoredRow } from '../domain/storedRow';
+import type { RowCipher } from '../encryption/rowCipher';
 import type { SqlRow, SqlValue } from '../services/sqlDriver';
+
+/** Android writes a row of more than 2 MB but cannot read it back. */
+const MAX_PAYLOAD_LENGTH = 1_900_000;
 
 export type TableName =
   | 'settings'
@@ -54,6 +57,9 @@ export async function encodeRow(
   table: Table<Entity>,
   entity: Entity,
 ): Promise<SqlValue[]> {
+  if (isUnreadable(entity)) {
+    return [entity.id, ...table.links.map(column => entity.links[column]), ''];
+  }
   const fields: Record<string, unknown> = { ...entity };
   const plaintextValues = ['id', ...table.links].map(column => {
     const value = fields[column] as string | null;
@@ -61,6 +67,12 @@ export async function encodeRow(
     return value;
   });
   const payload = await cipher.encryptPayload(table.name, entity.id, fields);
+  if (payload.length > MAX_PAYLOAD_LENGTH) {
+    throw new AppError(
+      'invalidInput',
+      `Payload length=${payload.length} exceeds ${MAX_PAYLOAD_LENGTH} in table=${table.name}`,
+    );
+  }
   return [...plaintextValues, payload];
 }
 
