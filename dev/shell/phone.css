@@ -64,11 +64,11 @@ html[data-font-scale='2'] :is([style*='Ionicons'], #system-bars) {
   text-size-adjust: 100%;
 }
 
-/* Blending keeps the bars legible on light and dark screens. */
+/* Blending suits light and dark screens but not gray, so modals cover the bars. */
 #system-bars {
   position: absolute;
   inset: 0;
-  z-index: 100000;
+  z-index: 1000;
   color: #fff;
   mix-blend-mode: difference;
   pointer-events: none;
