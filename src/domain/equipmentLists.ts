@@ -28,16 +28,13 @@ export function searchEquipment<Row extends StoredRow<Equipment>>(
 }
 
 /** A customer's record excludes the equipment of other customers. */
-export function getLinkableEquipment(
-  rows: StoredRow<Equipment>[],
-  customerId: string | null,
-): Equipment[] {
-  return rows
-    .filter(isReadable)
-    .filter(
-      equipment =>
-        customerId === null ||
-        equipment.customerId === null ||
-        equipment.customerId === customerId,
-    );
+export function canLinkEquipment(
+  equipment: Equipment,
+  recordCustomerId: string | null,
+): boolean {
+  return (
+    recordCustomerId === null ||
+    equipment.customerId === null ||
+    equipment.customerId === recordCustomerId
+  );
 }

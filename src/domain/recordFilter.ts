@@ -84,3 +84,13 @@ export function createSearchTextGetter(
     return searchText;
   };
 }
+
+/** An unreadable row is included too, because its links are plaintext. */
+export function getEquipmentRecords(
+  records: StoredRow<FieldRecord>[],
+  equipmentId: string,
+): StoredRow<FieldRecord>[] {
+  return records.filter(
+    row => (isReadable(row) ? row : row.links).equipmentId === equipmentId,
+  );
+}

@@ -1,4 +1,4 @@
-import { addDays, toCalendarDate } from './calendarDate';
+import { addDays, fromCalendarDate, toCalendarDate } from './calendarDate';
 import type { FieldRecord } from './record';
 import { isReadable, type StoredRow } from './storedRow';
 
@@ -44,4 +44,20 @@ export function assignDateSections(
     const startsSection = index === 0 || section !== previousSection;
     return { record, section, startsSection };
   });
+}
+
+export function getTodayRecordIds(
+  records: StoredRow<FieldRecord>[],
+  today: string,
+): string[] {
+  // Comparing ISO strings avoids one Date object per record.
+  const [start, end] = [today, addDays(today, 1)].map(calendarDate => {
+    const date = fromCalendarDate(calendarDate);
+    date.setHours(0);
+    return date.toISOString();
+  });
+  return records
+    .filter(isReadable)
+    .filter(({ createdAt }) => createdAt >= start && createdAt < end)
+    .map(({ id }) => id);
 }

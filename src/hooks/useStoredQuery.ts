@@ -20,17 +20,18 @@ type StoredQueryOptions<Data> = Omit<
   load(context: AppContext): Promise<Data>;
 };
 
-export function useStoredQuery<Data>({
-  tables,
-  load,
-  ...options
-}: StoredQueryOptions<Data>): UseQueryResult<Data> {
-  const context = useAppContext();
-  return useQuery({
-    ...options,
-    queryFn: () => load(context),
-    meta: { tables },
-  });
+/** For `useQueries`, which takes plain query options. */
+export function getStoredQuery<Data>(
+  context: AppContext,
+  { tables, load, ...options }: StoredQueryOptions<Data>,
+): UseQueryOptions<Data> {
+  return { ...options, queryFn: () => load(context), meta: { tables } };
+}
+
+export function useStoredQuery<Data>(
+  options: StoredQueryOptions<Data>,
+): UseQueryResult<Data> {
+  return useQuery(getStoredQuery(useAppContext(), options));
 }
 
 /** Every row of a table, newest first. Commits update it without any SQL. */

@@ -12,6 +12,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { FieldRecord } from '../../domain/record';
 import {
   assignDateSections,
+  getTodayRecordIds,
   type SectionedRecord,
 } from '../../domain/recordSections';
 import { isReadable, type StoredRow } from '../../domain/storedRow';
@@ -21,6 +22,7 @@ import { useToday } from '../../hooks/useToday';
 import { sizes, spacing } from '../../theme';
 import { deleteRecord } from '../../usecases/records/deleteRecord';
 import { Button, SectionTitle } from '../ui';
+import { SelectionBar } from '../visits/SelectionBar';
 import { RecordCard } from './RecordCard';
 import { UnreadableCard } from './UnreadableCard';
 import { useRecordSelection } from './useRecordSelection';
@@ -129,7 +131,16 @@ export function RecordList({
           {emptyState}
         </ScrollView>
       )}
-      {selectedIds === null && action}
+      {selectedIds === null ? (
+        action
+      ) : (
+        <SelectionBar
+          selectedIds={[...selectedIds]}
+          todayIds={getTodayRecordIds(records, today)}
+          onSelect={selection.addRecords}
+          onClose={selection.cancelSelection}
+        />
+      )}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 export interface RecordSelection {
   /** Null outside selection mode. */
@@ -18,7 +18,7 @@ export function useRecordSelection(): RecordSelection {
 
   useFocusEffect(
     useCallback(() => {
-      if (!isSelecting) {
+      if (!isSelecting || Platform.OS !== 'android') {
         return;
       }
       const listener = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -3,18 +3,18 @@ import { useMemo } from 'react';
 import type { FieldRecord } from '../../domain/record';
 import {
   countOverdueRecords,
-  createSearchTextGetter,
   filterRecords,
   isFilterActive,
   type RecordFilter,
 } from '../../domain/recordFilter';
 import { RECORD_PAGE_SIZE } from '../../domain/recordSections';
 import type { StoredRow } from '../../domain/storedRow';
-import { searchItems } from '../../domain/textSearch';
-import { useEquipmentById } from '../../hooks/useEquipmentById';
+import { useRecordSearch } from '../../hooks/useRecordSearch';
 import { useStoredList, useStoredQuery } from '../../hooks/useStoredQuery';
 import { useToday } from '../../hooks/useToday';
 import { loadList } from '../../usecases/lists/loadList';
+
+const NO_RECORDS: StoredRow<FieldRecord>[] = [];
 
 interface HomeRecords {
   /** The query that `matches` comes from. */
@@ -39,31 +39,16 @@ export function useHomeRecords(
     enabled: cachedList === undefined,
   });
   const fullList = useStoredList('records', { enabled: firstPage.isFetched });
-  const equipmentById = useEquipmentById();
 
-  const isSearching = query.trim() !== '';
   // A result from the first page alone would look complete.
   const showsFirstPage =
-    fullList.isPending && !isSearching && !isFilterActive(filter);
+    fullList.isPending && query.trim() === '' && !isFilterActive(filter);
   const source = showsFirstPage ? firstPage : fullList;
-  const records = source.data;
 
-  const getSearchText = useMemo(
-    () => createSearchTextGetter(equipmentById),
-    [equipmentById],
-  );
-  const searchTexts = useMemo(
-    () => (isSearching && records ? records.map(getSearchText) : []),
-    [getSearchText, isSearching, records],
-  );
+  const searchResults = useRecordSearch(source.data ?? NO_RECORDS, query);
   const matches = useMemo(
-    () =>
-      filterRecords(
-        searchItems(records ?? [], searchTexts, query),
-        filter,
-        today,
-      ),
-    [filter, query, records, searchTexts, today],
+    () => filterRecords(searchResults, filter, today),
+    [filter, searchResults, today],
   );
   const overdueCount = useMemo(
     () => countOverdueRecords(fullList.data ?? [], today),

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../../components/ui';
+import { MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../../domain/limits';
+import type { VisitReport } from '../../domain/visitReport';
+import { useAppContext } from '../../hooks/useAppContext';
+import { useAutosavedValue } from '../../hooks/useAutosave';
+import { updateVisitReport } from '../../usecases/visits/updateVisitReport';
+
+/** While the field is empty, the last title stays stored. */
+export function VisitTitleField({
+  visitReport: { id, title: storedTitle },
+}: {
+  visitReport: VisitReport;
+}): ReactElement {
+  const { t } = useTranslation();
+  const context = useAppContext();
+  const [title, setTitle] = useAutosavedValue(
+    `${id}/title`,
+    storedTitle,
+    async text => {
+      if (text.trim() !== '') {
+        await updateVisitReport(context, id, { title: text.trim() });
+      }
+    },
+  );
+  return (
+    <TextField
+      variant="title"
+      label={t('editor.title')}
+      hideLabel
+      placeholder={t('editor.title')}
+      value={title}
+      // The field is multiline only so that a long title wraps.
+      onChangeText={text => setTitle(text.replace(/[\r\n]+/g, ' '))}
+      multiline
+      submitBehavior="blurAndSubmit"
+      returnKeyType="done"
+      maxLength={MAX_TITLE_LENGTH}
+      error={title.trim() === '' ? t('editor.titleRequired') : null}
+    />
+  );
+}
+
+export function VisitNoteField({
+  visitReport,
+  name,
+}: {
+  visitReport: VisitReport;
+  name: 'scope' | 'limitations';
+}): ReactElement {
+  const { t } = useTranslation();
+  const context = useAppContext();
+  const [text, setText] = useAutosavedValue(
+    `${visitReport.id}/${name}`,
+    visitReport[name],
+    value => updateVisitReport(context, visitReport.id, { [name]: value }),
+  );
+  return (
+    <TextField
+      multiline
+      minLineCount={2}
+      label={t(`visit.editor.${name}`)}
+      placeholder={t(`visit.editor.${name}Placeholder`)}
+      maxLength={MAX_TEXT_LENGTH}
+      value={text}
+      onChangeText={setText}
+    />
+  );
+}
