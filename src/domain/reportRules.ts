@@ -1,0 +1,70 @@
+import type { Measurement } from './measurement';
+import type { SubjectChildren } from './recordDetail';
+import type { ReportOptions } from './report';
+import type { Settings } from './settings';
+
+export const MAX_REPORT_SEQUENCE_NUMBER = 999_999;
+
+/** The regions whose paper size is Letter in the Unicode CLDR. */
+const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
+
+/** "2027-0042" */
+export function formatReportNumber(
+  year: string,
+  sequenceNumber: number,
+): string {
+  return `${year}-${String(sequenceNumber).padStart(4, '0')}`;
+}
+
+/** NaN unless `text` consists of digits. */
+export function parseSequenceNumber(text: string): number {
+  const digits = text.trim();
+  return /^\d+$/.test(digits) ? Number(digits) : NaN;
+}
+
+export function getDefaultReportOptions(
+  { language, reportDefaults }: Settings,
+  region: string,
+): ReportOptions {
+  return {
+    language: reportDefaults.language ?? language,
+    paperSize:
+      reportDefaults.paperSize ??
+      (LETTER_REGIONS.includes(region) ? 'letter' : 'a4'),
+    photoQuality: reportDefaults.photoQuality ?? 'standard',
+    photosPerRow: reportDefaults.photosPerRow ?? 2,
+  };
+}
+
+export function areOptionsEqual(
+  first: ReportOptions,
+  second: ReportOptions,
+): boolean {
+  const names = Object.keys(first) as (keyof ReportOptions)[];
+  return names.every(name => first[name] === second[name]);
+}
+
+/** The latest snapshot cannot be deleted, so a revision is never reused. */
+export function getNextRevision({
+  snapshots,
+  unreadableRows,
+}: SubjectChildren): number {
+  const unreadableCount = unreadableRows.filter(
+    ({ tableName }) => tableName === 'reportSnapshots',
+  ).length;
+  const lastRevision = snapshots.at(-1)?.revision ?? 0;
+  return Math.max(lastRevision, snapshots.length + unreadableCount) + 1;
+}
+
+/** A row that was added and never filled in is neither printed nor an error. */
+export function isMeasurementBlank({
+  label,
+  valueText,
+  unit,
+}: Measurement): boolean {
+  return `${label}${valueText}${unit}`.trim() === '';
+}
+
+export function isMeasurementIncomplete(measurement: Measurement): boolean {
+  return measurement.value === null && !isMeasurementBlank(measurement);
+}

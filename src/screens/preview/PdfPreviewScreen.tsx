@@ -1,0 +1,118 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton, Screen, Text } from '../../components/ui';
+import type { ReportOptions } from '../../domain/report';
+import { areOptionsEqual } from '../../domain/reportRules';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSubjectDetail } from '../../hooks/useRecordDetail';
+import type { ScreenProps } from '../../navigation/routes';
+import type { ReportPreview } from '../../usecases/reports/loadReportPreview';
+import { PreviewContent } from './PreviewContent';
+import { PreviewFooter } from './PreviewFooter';
+import { ReportOptionsSheet } from './ReportOptionsSheet';
+import { usePreviewActions } from './usePreviewActions';
+import { useReportPreview } from './useReportPreview';
+
+function getUpdateReason(
+  preview: ReportPreview | null,
+  chosenOptions: ReportOptions | null,
+): 'detailsChanged' | 'optionsChanged' | null {
+  if (preview?.kind !== 'approved') {
+    return null;
+  }
+  if (chosenOptions && !areOptionsEqual(chosenOptions, preview.options)) {
+    return 'optionsChanged';
+  }
+  return preview.hasReferenceDataChanged ? 'detailsChanged' : null;
+}
+
+export function PdfPreviewScreen({
+  navigation,
+  route,
+}: ScreenProps<'PdfPreview'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatByteSize } = useFormatters();
+  const { subject } = route.params;
+  const controller = useReportPreview(subject);
+  const actions = usePreviewActions(subject, controller);
+  const snapshots = useSubjectDetail(subject).data?.snapshots ?? [];
+  const [chosenOptions, setChosenOptions] = useState<ReportOptions | null>(
+    null,
+  );
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const { state } = controller;
+  const preview = state.phase === 'ready' ? state.preview : null;
+  const options = chosenOptions ?? preview?.options;
+  const hasEarlierRevisions =
+    preview !== null && snapshots.length > (preview.kind === 'draft' ? 0 : 1);
+
+  function applyOptions(changedOptions: ReportOptions): void {
+    setIsSheetOpen(false);
+    setChosenOptions(changedOptions);
+    // An approved PDF stays on screen until the user chooses to update it.
+    if (
+      preview?.kind === 'draft' &&
+      !areOptionsEqual(changedOptions, preview.options)
+    ) {
+      controller.renderDraft(changedOptions);
+    }
+  }
+
+  function openRecord(id: string): void {
+    if (subject.kind === 'record') {
+      navigation.popTo('RecordEditor', { target: { id } });
+    } else {
+      navigation.push('RecordEditor', { target: { id } });
+    }
+  }
+
+  return (
+    <Screen
+      title={t('preview.title')}
+      scrollable={false}
+      actions={
+        <>
+          {preview && (
+            <Text variant="detail" tone="muted" maxFontSizeMultiplier={1.2}>
+              {t('preview.pagesAndSize', {
+                count: preview.pageCount,
+                size: formatByteSize(preview.bytes.length),
+              })}
+            </Text>
+          )}
+          {hasEarlierRevisions && (
+            <IconButton
+              icon="time-outline"
+              label={t('preview.revisions.title')}
+              onPress={() =>
+                navigation.navigate('ReportRevisions', { subject })
+              }
+            />
+          )}
+          <IconButton
+            icon="options-outline"
+            label={t('preview.options.title')}
+            disabled={preview === null || actions.runningAction !== null}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        </>
+      }
+      footer={
+        <PreviewFooter
+          {...actions}
+          preview={preview}
+          isOnScreen={state.phase === 'ready' && state.isOnScreen}
+          updateReason={getUpdateReason(preview, chosenOptions)}
+          onUpdate={() => options && controller.renderDraft(options)}
+          onEditMeasurements={openRecord}
+        />
+      }
+    >
+      <PreviewContent {...controller} />
+      {isSheetOpen && options && (
+        <ReportOptionsSheet initialOptions={options} onClose={applyOptions} />
+      )}
+    </Screen>
+  );
+}
