@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Pressable, Text } from '../components/ui';
-import { createThemedStyles, sizes, spacing } from '../theme';
+import { createThemedStyles, sizes, spacing, useTheme } from '../theme';
 import type { TabRoutes } from './routes';
 
 const TABS = {
@@ -19,13 +19,14 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
         const { labelKey, icon } = TABS[route.name as keyof TabRoutes];
         const isSelected = index === state.index;
-        const tone = isSelected ? 'primary' : 'muted';
+        const color = isSelected ? colors.primaryText : colors.textMuted;
 
         function selectTab(): void {
           // Lists listen to this event to scroll to the top.
@@ -50,11 +51,11 @@ export function TabBar({
             <Icon
               name={isSelected ? icon : `${icon}-outline`}
               size={24}
-              tone={tone}
+              color={color}
             />
             <Text
               variant="captionStrong"
-              tone={tone}
+              color={color}
               align="center"
               numberOfLines={1}
               adjustsFontSizeToFit

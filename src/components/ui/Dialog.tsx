@@ -23,9 +23,10 @@ export interface DialogProps {
   children?: ReactNode;
 }
 
-/** The longest label, in characters at 100% text size, that fits half a dialog. */
-const MAX_ROW_LABEL_LENGTH = 14;
-const NARROW_WINDOW_WIDTH = 360;
+const MAX_WINDOW_WIDTH = 448;
+/** The margins and padding around the labels of two buttons in a row. */
+const ROW_INSETS_WIDTH = 128;
+const AVERAGE_CHARACTER_WIDTH = 9;
 
 export function Dialog({
   visible = true,
@@ -39,12 +40,11 @@ export function Dialog({
   if (!visible) {
     return null;
   }
-  const labelScale = fontScale * Math.max(1, NARROW_WINDOW_WIDTH / width);
+  const labelWidth = (Math.min(width, MAX_WINDOW_WIDTH) - ROW_INSETS_WIDTH) / 2;
+  const maxLabelLength = labelWidth / (AVERAGE_CHARACTER_WIDTH * fontScale);
   const fitsRow =
     actions.length <= 2 &&
-    actions.every(
-      ({ label }) => label.length * labelScale <= MAX_ROW_LABEL_LENGTH,
-    );
+    actions.every(({ label }) => label.length <= maxLabelLength);
 
   return (
     <Portal onDismiss={onClose}>
