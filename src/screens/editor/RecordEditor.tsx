@@ -14,10 +14,12 @@ import type { ReportSubject } from '../../domain/report';
 import { useOpenStorage } from '../../hooks/useAppContext';
 import { spacing } from '../../theme';
 import { ensureRecordStored } from '../../usecases/records/ensureRecordStored';
+import { ActionsSection } from './actions/ActionsSection';
 import { ApprovalBanner } from './ApprovalBanner';
 import { DeadlineSection } from './DeadlineSection';
 import { FindingSection } from './FindingSection';
 import { LinkedRecordsSection } from './LinkedRecordsSection';
+import { MeasurementsSection } from './measurements/MeasurementsSection';
 import { RecordChips } from './RecordChips';
 import { RecordMenu } from './RecordMenu';
 import { SeveritySection } from './SeveritySection';
@@ -85,6 +87,8 @@ export function RecordEditor({
       <FindingSection target={target} storedValue={record.finding} />
       <VoiceNotesSection detail={detail} />
       <SeveritySection target={target} storedValue={record.severity} />
+      <MeasurementsSection target={target} detail={detail} />
+      <ActionsSection target={target} detail={detail} />
       <DeadlineSection
         target={target}
         storedValue={record.deadline}

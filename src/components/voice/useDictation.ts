@@ -1,0 +1,129 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import {
+  findDictationLocale,
+  insertSpeech,
+  type TextWithCursor,
+} from '../../domain/dictation';
+import { fitsLength } from '../../domain/limits';
+import { useAppStateChange } from '../../hooks/useAppStateChange';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useServices } from '../../hooks/useServices';
+import type { DictationFailure } from '../../services/speechRecognizer';
+
+export type DictationProblem = DictationFailure | 'tooLong';
+
+interface Dictation {
+  isSupported: boolean;
+  isListening: boolean;
+  problem: DictationProblem | null;
+  start(insertionPoint: TextWithCursor): void;
+  /** The utterance in progress is still completed. */
+  stop(): void;
+  /** Stops, and ignores the results that are still to come. */
+  cancel(): void;
+}
+
+/** Calls `onChange` with the whole text as each word is recognized. */
+export function useDictation(
+  maxLength: number,
+  onChange: (result: TextWithCursor) => void,
+): Dictation {
+  const { speechRecognizer, locale } = useServices();
+  const language = useLanguage();
+  const { data: locales = [], refetch } = useQuery({
+    queryKey: ['dictationLocales'],
+    queryFn: () => speechRecognizer.getOnDeviceLocales(),
+  });
+  const dictationLocale = findDictationLocale(
+    locales,
+    language,
+    locale.getRegion(),
+  );
+  const [isListening, setIsListening] = useState(false);
+  const [problem, setProblem] = useState<DictationProblem | null>(null);
+  const activeSession = useRef<{ base: TextWithCursor } | null>(null);
+  const latestOnChange = useRef(onChange);
+  useEffect(() => {
+    latestOnChange.current = onChange;
+  });
+
+  function stop(): void {
+    if (activeSession.current) {
+      speechRecognizer.stop().catch(() => setProblem('failed'));
+    }
+  }
+
+  const cancel = useCallback(() => {
+    if (activeSession.current) {
+      activeSession.current = null;
+      speechRecognizer.stop().catch(() => undefined);
+    }
+    setIsListening(false);
+    setProblem(null);
+  }, [speechRecognizer]);
+
+  // Frees the microphone before any other screen, such as the recorder, opens.
+  useFocusEffect(useCallback(() => cancel, [cancel]));
+
+  useAppStateChange(status => {
+    if (status === 'background') {
+      stop();
+    } else if (status === 'active') {
+      // The user may have installed or removed a language meanwhile.
+      refetch();
+    }
+  });
+
+  function start(insertionPoint: TextWithCursor): void {
+    if (dictationLocale === null) {
+      return;
+    }
+    const session = { base: insertionPoint };
+    activeSession.current = session;
+    setIsListening(true);
+    setProblem(null);
+
+    function applySpeech(speech: string, isFinal: boolean): void {
+      if (activeSession.current !== session) {
+        return;
+      }
+      const result = insertSpeech(session.base, speech, language);
+      if (!fitsLength(result.text, maxLength)) {
+        cancel();
+        setProblem('tooLong');
+        return;
+      }
+      latestOnChange.current(result);
+      if (isFinal) {
+        session.base = result;
+      }
+    }
+
+    function endSession(failure: DictationFailure | null): void {
+      if (activeSession.current === session) {
+        activeSession.current = null;
+        setIsListening(false);
+        setProblem(failure);
+      }
+    }
+
+    speechRecognizer
+      .start(dictationLocale, {
+        onPartialText: speech => applySpeech(speech, false),
+        onFinalText: speech => applySpeech(speech, true),
+        onEnd: endSession,
+      })
+      .catch(() => endSession('failed'));
+  }
+
+  return {
+    isSupported: dictationLocale !== null,
+    isListening,
+    problem,
+    start,
+    stop,
+    cancel,
+  };
+}
