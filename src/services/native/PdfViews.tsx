@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Pdf, { type PdfRef } from 'react-native-pdf';
+import { Platform, StyleSheet, View } from 'react-native';
+import Pdf, { type PdfRef, type Source } from 'react-native-pdf';
 import type { PdfThumbnailProps, PdfViewerProps } from '../pdf';
 import { toFileUri } from './fileUri';
 
@@ -14,6 +14,13 @@ const SHARED_PROPS = {
   // The default shows an untranslated download percentage.
   renderActivityIndicator: () => <View />,
 };
+
+/** On iOS the library decodes the path twice, and a bare `%` crashes it. */
+function toSource(path: string): Source {
+  return {
+    uri: toFileUri(Platform.OS === 'ios' ? path.replaceAll('%', '%25') : path),
+  };
+}
 
 export function PdfViewer({
   ref,
@@ -36,7 +43,7 @@ export function PdfViewer({
     <Pdf
       {...SHARED_PROPS}
       ref={pdfRef}
-      source={{ uri: toFileUri(path) }}
+      source={toSource(path)}
       fitPolicy={FIT_WIDTH}
       style={[styles.fill, { backgroundColor }]}
       onLoadComplete={() => onLoad()}
@@ -55,7 +62,7 @@ export function PdfThumbnail({
     <View style={styles.thumbnail}>
       <Pdf
         {...SHARED_PROPS}
-        source={{ uri: toFileUri(path) }}
+        source={toSource(path)}
         singlePage
         page={pageNumber}
         fitPolicy={FIT_BOTH}
