@@ -19,8 +19,7 @@ import {
   type CanvasLayout,
   type Viewport,
 } from '../../domain/annotationViewport';
-import { createId } from '../../encryption/primitives';
-import { useServices } from '../../hooks/useServices';
+import { useIdFactory } from '../../hooks/useIdFactory';
 import type { AnnotationRecorder } from '../../imaging/AnnotationRecorder';
 import type { AnnotationStore } from '../../store/annotationStore';
 import { createPointerHandler } from './createPointerHandler';
@@ -46,7 +45,7 @@ export function AnnotationCanvas({
   viewport,
 }: AnnotationCanvasProps): ReactElement {
   const { t } = useTranslation();
-  const services = useServices();
+  const createId = useIdFactory();
   const showError = useShowError();
   const { picture, selection, showPreview } = useAnnotationLayer(
     store,
@@ -57,11 +56,11 @@ export function AnnotationCanvas({
       createPointerHandler({
         store,
         surface: recorder,
-        createId: () => createId(services),
+        createId,
         showPreview,
         showError,
       }),
-    [recorder, services, showError, showPreview, store],
+    [createId, recorder, showError, showPreview, store],
   );
   const gesture = useCanvasGesture(layout, viewport, handlePointer);
 

@@ -1,0 +1,69 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import type { Scene } from '../support';
+import {
+  corruptAnnotations,
+  dragThrough,
+  openAnnotator,
+  openSampleRecord,
+  tapAt,
+} from '../support/drawing';
+
+const controls = { sampleData: '1' } as const;
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function openSample(page: Page, t: TFunction) {
+  await openSampleRecord(page);
+  return openAnnotator(page, t);
+}
+
+async function drawCircle(page: Page, t: TFunction) {
+  const canvas = await openSample(page, t);
+  await pressButton(page, t('annotator.tools.circle'));
+  await page.getByRole('radio', { name: t('annotator.colors.green') }).click();
+  await dragThrough(canvas, [
+    [0.12, 0.2],
+    [0.4, 0.34],
+  ]);
+}
+
+export const scenes: Scene[] = [
+  { name: 'selection', controls, run: drawCircle },
+  {
+    name: 'note',
+    controls,
+    async run(page, t) {
+      const canvas = await openSample(page, t);
+      await pressButton(page, t('annotator.tools.number'));
+      await tapAt(canvas, [0.2, 0.25]);
+      await pressButton(page, t('annotator.editLabel.number'));
+    },
+  },
+  {
+    name: 'list',
+    controls,
+    async run(page, t) {
+      await openSample(page, t);
+      await pressButton(page, t('annotator.list.title'));
+    },
+  },
+  {
+    name: 'unsaved',
+    controls,
+    async run(page, t) {
+      await drawCircle(page, t);
+      await pressButton(page, t('common.close'));
+    },
+  },
+  {
+    name: 'unreadable',
+    controls,
+    async run(page, t) {
+      await corruptAnnotations(page);
+      await openSample(page, t);
+    },
+  },
+];
