@@ -48,16 +48,29 @@ export function filterRecords(
   );
 }
 
-export function countOverdueRecords(
-  records: StoredRow<FieldRecord>[],
+/**
+ * Returns a function that counts the overdue records of a list. It evaluates
+ * only the rows that differ from its previous list, so an autosave costs one.
+ */
+export function createOverdueCounter(
   today: string,
-): number {
-  return records.filter(
-    record =>
-      'deadline' in record &&
-      record.deadline !== null &&
-      isOverdue(record, today),
-  ).length;
+): (records: StoredRow<FieldRecord>[]) => number {
+  let previousRecords: StoredRow<FieldRecord>[] = [];
+  let overdueCount = 0;
+  const countRow = (row: StoredRow<FieldRecord> | undefined): number =>
+    row && isReadable(row) && isOverdue(row, today) ? 1 : 0;
+
+  return records => {
+    const rowCount = Math.max(records.length, previousRecords.length);
+    for (let index = 0; index < rowCount; index++) {
+      if (records[index] !== previousRecords[index]) {
+        overdueCount +=
+          countRow(records[index]) - countRow(previousRecords[index]);
+      }
+    }
+    previousRecords = records;
+    return overdueCount;
+  };
 }
 
 /**

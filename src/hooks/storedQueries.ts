@@ -38,40 +38,45 @@ export function getListQuery<Name extends ListName>(
 } {
   return {
     queryKey: ['list', name],
-    async queryFn() {
-      // Commits can land while the selected rows are being decrypted.
-      const missedChanges: RowChange[] = [];
-      const unsubscribe = context.database.subscribe(changes =>
-        missedChanges.push(
-          ...changes.filter(change => change.tableName === name),
-        ),
-      );
-      try {
-        const rows = await loadList(context, name);
-        return missedChanges.reduce<Entity[]>(
-          applyChange,
-          rows,
-        ) as ListRows<Name>;
-      } finally {
-        unsubscribe();
-      }
-    },
+    queryFn: () => loadList(context, name),
     gcTime: Infinity,
     structuralSharing: false,
   };
+}
+
+function patchList(
+  queryClient: QueryClient,
+  tableName: TableName,
+  changes: RowChange[],
+): void {
+  const queryKey = ['list', tableName];
+  const applyChanges = (): void => {
+    queryClient.setQueryData<Entity[]>(
+      queryKey,
+      rows =>
+        rows &&
+        changes
+          .filter(change => change.tableName === tableName)
+          .reduce(applyChange, rows),
+    );
+  };
+  const query = queryClient.getQueryCache().find({ queryKey });
+  if (query?.state.fetchStatus === 'fetching') {
+    // The rows that are being decrypted may predate this commit.
+    query.promise?.then(applyChanges, applyChanges);
+  } else {
+    applyChanges();
+  }
 }
 
 async function refreshQueries(
   queryClient: QueryClient,
   changes: RowChange[],
 ): Promise<void> {
-  for (const change of changes) {
-    queryClient.setQueryData<Entity[]>(
-      ['list', change.tableName],
-      rows => rows && applyChange(rows, change),
-    );
-  }
   const changedTables = new Set(changes.map(change => change.tableName));
+  for (const tableName of changedTables) {
+    patchList(queryClient, tableName, changes);
+  }
   const predicate = (query: Query): boolean => {
     const { tables = [] }: StoredQueryMeta = query.meta ?? {};
     return tables.some(table => changedTables.has(table));

@@ -42,7 +42,7 @@ export function EquipmentList({
       );
     }
     const location = joinDetails([getCustomerName?.(row), row.locationText]);
-    const identity = joinDetails([row.type, row.model, row.serial]);
+    const identity = joinDetails([row.type, row.serial]);
     return (
       <Card
         style={styles.card}

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   useCallback,
+  useEffect,
   useMemo,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
@@ -34,6 +36,8 @@ export interface RecordListProps {
   emptyState: ReactNode;
   /** Floats above the list, and is hidden while selecting. */
   action?: ReactNode;
+  /** When it changes, as with a new search, the list returns to its top. */
+  resetKey?: string;
 }
 
 /** Date sections of record cards, with selection for a visit report. */
@@ -42,6 +46,7 @@ export function RecordList({
   header,
   emptyState,
   action,
+  resetKey,
 }: RecordListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -56,6 +61,12 @@ export function RecordList({
     () => assignDateSections(records, pageCount, today),
     [records, pageCount, today],
   );
+
+  const list = useRef<FlashListRef<SectionedRecord>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    setPageCount(1);
+  }, [resetKey]);
 
   const openRecord = useCallback(
     (id: string) => navigation.navigate('RecordEditor', { target: { id } }),
@@ -104,6 +115,7 @@ export function RecordList({
     <View style={styles.fill}>
       {records.length > 0 ? (
         <FlashList
+          ref={list}
           data={rows}
           renderItem={({ item, index }) => renderRow(item, index)}
           keyExtractor={row => row.record.id}

@@ -89,7 +89,7 @@ export function SelectionBar({
         </Text>
       )}
       <Button
-        icon="documents-outline"
+        icon="clipboard-outline"
         label={t('visit.selection.create')}
         disabled={selectedIds.length === 0 || error !== null}
         loading={creation.isPending}

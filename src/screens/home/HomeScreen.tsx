@@ -76,7 +76,7 @@ export function HomeScreen(): ReactElement {
           )}
           {(hasRecords || visitReports.length > 0) && (
             <IconButton
-              icon="documents-outline"
+              icon="clipboard-outline"
               label={t('visit.list.title')}
               onPress={() => navigation.navigate('VisitReportList')}
             />
@@ -90,6 +90,7 @@ export function HomeScreen(): ReactElement {
             hasRecords ? (
               <RecordList
                 records={matches}
+                resetKey={JSON.stringify([query, filter])}
                 header={
                   // The gap exists only while the reminder renders something.
                   <View style={styles.reminder}>

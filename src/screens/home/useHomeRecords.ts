@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { FieldRecord } from '../../domain/record';
 import {
-  countOverdueRecords,
+  createOverdueCounter,
   filterRecords,
   isFilterActive,
   type RecordFilter,
@@ -50,9 +50,10 @@ export function useHomeRecords(
     () => filterRecords(searchResults, filter, today),
     [filter, searchResults, today],
   );
+  const countOverdue = useMemo(() => createOverdueCounter(today), [today]);
   const overdueCount = useMemo(
-    () => countOverdueRecords(fullList.data ?? [], today),
-    [fullList.data, today],
+    () => countOverdue(fullList.data ?? NO_RECORDS),
+    [countOverdue, fullList.data],
   );
 
   const loadedRecords = fullList.data ?? firstPage.data;

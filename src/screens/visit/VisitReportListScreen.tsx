@@ -47,7 +47,7 @@ export function VisitReportListScreen({
           navigation.navigate('VisitReportEditor', { visitReportId: row.id })
         }
       >
-        <IconTile icon="documents-outline" size={48} />
+        <IconTile icon="clipboard-outline" size={48} />
         <View style={styles.texts}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {row.title}
@@ -70,7 +70,7 @@ export function VisitReportListScreen({
             <CardList rows={rows} renderCard={renderCard} />
           ) : (
             <EmptyState
-              icon="documents-outline"
+              icon="clipboard-outline"
               title={t('visit.list.emptyTitle')}
               message={t('visit.list.emptyMessage')}
               action={{

@@ -1,0 +1,61 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import type { Scene } from '../support';
+
+const controls = { sampleData: '1' } as const;
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function selectRecords(page: Page, t: TFunction) {
+  await page.getByRole('tab', { name: t('shell.tabs.records') }).click();
+  await pressButton(page, t('visit.selection.start'));
+  for (const name of [/Panel B inspection/, /Compressor pressure drop/]) {
+    await page.getByRole('checkbox', { name }).click();
+  }
+}
+
+async function openEditor(page: Page, t: TFunction) {
+  await selectRecords(page, t);
+  await pressButton(page, t('visit.selection.create'));
+  await page.getByRole('button', { name: /Panel B inspection/ }).waitFor();
+}
+
+export const scenes: Scene[] = [
+  { name: 'selection', controls, run: selectRecords },
+  {
+    name: 'mixed-customers',
+    controls: { ...controls, purchase: 'owned' },
+    async run(page, t) {
+      await selectRecords(page, t);
+      await page.getByRole('searchbox').fill('meter');
+      await page.getByRole('checkbox', { name: /Annual meter/ }).click();
+      await page.getByText(t('visit.selection.mixedCustomers')).waitFor();
+    },
+  },
+  { name: 'editor', controls, run: openEditor },
+  {
+    name: 'add-records',
+    controls,
+    async run(page, t) {
+      await openEditor(page, t);
+      await pressButton(page, t('visit.records.add'));
+      await page.getByRole('checkbox', { name: /Main feeder/ }).click();
+    },
+  },
+  {
+    name: 'list',
+    controls,
+    async run(page, t) {
+      await openEditor(page, t);
+      await pressButton(page, t('common.back'));
+      await pressButton(page, t('visit.list.title'));
+    },
+  },
+  {
+    name: 'list-empty',
+    controls,
+    run: (page, t) => pressButton(page, t('visit.list.title')),
+  },
+];
