@@ -1,4 +1,5 @@
 import type { Measurement } from './measurement';
+import { parseMeasuredValue } from './parseMeasuredValue';
 import type { SubjectChildren } from './recordDetail';
 import type { ReportOptions } from './report';
 import type { Settings } from './settings';
@@ -16,10 +17,12 @@ export function formatReportNumber(
   return `${year}-${String(sequenceNumber).padStart(4, '0')}`;
 }
 
-/** NaN unless `text` consists of digits. */
+/** NaN unless `text` is a whole number, in any script that measurements accept. */
 export function parseSequenceNumber(text: string): number {
-  const digits = text.trim();
-  return /^\d+$/.test(digits) ? Number(digits) : NaN;
+  const parsed = parseMeasuredValue(text, 'en');
+  return parsed.status === 'valid' && /^\p{Nd}+$/u.test(text.trim())
+    ? parsed.value.number
+    : NaN;
 }
 
 export function getDefaultReportOptions(

@@ -7,7 +7,7 @@ export const REPORT_STYLES: Markup = {
   html: `
 * { box-sizing: border-box; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-body { margin: 0; color: ${colors.text}; font: 10pt/1.5 -apple-system, Roboto, Inter, sans-serif; font-variant-ligatures: no-common-ligatures no-contextual; overflow-wrap: break-word; }
+body { margin: 0; color: ${colors.text}; font: 10pt/1.5 -apple-system, Roboto, Inter, sans-serif; font-variant-ligatures: no-common-ligatures no-contextual; text-rendering: geometricPrecision; overflow-wrap: break-word; }
 bdi, .paragraphs { white-space: pre-wrap; }
 .paragraphs { unicode-bidi: plaintext; }
 table { width: 100%; table-layout: fixed; border-collapse: separate; border-spacing: 0; }
@@ -24,7 +24,9 @@ h1 { padding: 20pt 0 3pt; font-size: 21pt; }
 h2 { padding-top: 10pt; border-top: 1.5pt solid ${colors.text}; font-size: 14pt; }
 h3 { padding: 18pt 0 6pt; color: ${colors.tints.primary.foreground}; font-size: 11.5pt; }
 .lead::after { content: ''; display: block; height: 50pt; margin-bottom: -50pt; }
-.finding { margin-top: 26pt; }
+.findings { page-break-before: always; break-before: page; }
+.finding + .finding { margin-top: 26pt; }
+.finding > .lead:first-child::after { height: 90pt; margin-bottom: -90pt; }
 .finding h3 { padding-top: 12pt; font-size: 10.5pt; }
 
 .header { padding-bottom: 9pt; border-bottom: 1.5pt solid ${colors.primary}; }

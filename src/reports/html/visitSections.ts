@@ -83,7 +83,7 @@ function renderFinding(
   if (content === null) {
     return markup`<div class="finding keep">${heading}${renderNotice(context.t('report.unreadable.record'))}</div>`;
   }
-  return markup`<div class="finding"><div class="keep">${[
+  return markup`<div class="finding"><div class="lead">${[
     heading,
     renderSummaryStrip(context, content.record),
     renderBoxes([
@@ -98,6 +98,9 @@ export function renderVisitSections(
   { scope, limitations, records, signatures }: VisitContent,
 ): Fragment {
   const { t } = context;
+  const findings = records.map((content, index) =>
+    renderFinding(context, content, index + 1),
+  );
   return [
     renderSection(t('report.scope'), [renderParagraphs(scope)]),
     renderSection(t('report.limitations'), [renderParagraphs(limitations)]),
@@ -105,7 +108,7 @@ export function renderVisitSections(
       renderSeverityCounts(context, records),
       renderFindingTable(context, records),
     ]),
-    records.map((content, index) => renderFinding(context, content, index + 1)),
+    markup`<div class="findings">${findings}</div>`,
     renderSignatures(context, signatures),
   ];
 }
