@@ -66,24 +66,14 @@ export function renderImage(
   });
 }
 
-/** Mipmaps average the source pixels that bilinear sampling alone would skip. */
-export function drawScaledImage(
-  canvas: SkCanvas,
-  image: SkImage,
-  size: Size,
-): void {
-  canvas.drawImageRectOptions(
-    image,
-    { x: 0, y: 0, ...getImageSize(image) },
-    { x: 0, y: 0, ...size },
-    FilterMode.Linear,
-    MipmapMode.Linear,
-  );
-}
-
 /** The caller disposes the result. */
 export function scaleImage(image: SkImage, size: Size): SkImage {
-  return renderImage(size, canvas => drawScaledImage(canvas, image, size));
+  return renderImage(size, canvas => {
+    canvas.scale(size.width / image.width(), size.height / image.height());
+    // Mipmaps average the pixels that bilinear sampling alone would skip.
+    // `drawImageRectOptions` ignores them, because it samples strictly.
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
+  });
 }
 
 /** The result carries no metadata. */

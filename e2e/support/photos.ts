@@ -1,0 +1,64 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import { createJpeg } from '../../test/images';
+import { getButton } from './editor';
+import { chooseFiles, type NamedFile } from './files';
+
+/** Small JPEGs with red and green above blue and yellow. */
+export async function createPhotoFiles(
+  fileCount: number,
+): Promise<NamedFile[]> {
+  const bytes = await createJpeg({ width: 160, height: 120 });
+  return Array.from({ length: fileCount }, (_, index) => ({
+    name: `photo-${index + 1}.jpg`,
+    bytes,
+  }));
+}
+
+/** From the editor. It does not wait for the import to finish. */
+export async function importFromLibrary(
+  page: Page,
+  t: TFunction,
+  files: NamedFile[],
+): Promise<void> {
+  await getButton(page, t('photos.addPhoto')).click();
+  await chooseFiles(getButton(page, t('photos.import')), files);
+}
+
+export async function openCamera(page: Page, t: TFunction): Promise<void> {
+  await getButton(page, t('photos.addPhoto')).click();
+  await getButton(page, t('photos.camera')).click();
+}
+
+/** Resolves once the camera counts `photoCount` photos. */
+export async function takePhoto(
+  page: Page,
+  t: TFunction,
+  photoCount: number,
+): Promise<void> {
+  await getButton(page, t('camera.shutter')).click();
+  await expect(
+    page.getByText(t('camera.count', { current: photoCount, max: 30 })),
+  ).toBeVisible();
+}
+
+export function getPhotoTile(
+  page: Page,
+  t: TFunction,
+  number: number,
+): Locator {
+  return getButton(page, t('photos.photoNumber', { number }));
+}
+
+/** From the editor of a record that has photos. */
+export async function startFollowUp(page: Page, t: TFunction): Promise<void> {
+  await getButton(page, t('common.moreOptions')).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('editor.followUp.create') })
+    .click();
+  await getButton(
+    page,
+    t('photos.earlier.retakeLabel', { number: 1 }),
+  ).waitFor();
+}
