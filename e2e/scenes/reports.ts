@@ -1,33 +1,31 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import { expect, type Scene } from '../support';
+import type { Scene } from '../support';
+import { openSampleRecord } from '../support/drawing';
 import { getButton } from '../support/editor';
+import {
+  approveReport,
+  chooseReportOption,
+  RENDER_TIMEOUT_MS,
+  waitForDraft,
+} from '../support/reports';
 
 const controls = { sampleData: '1' } as const;
 
 async function startPreview(page: Page, t: TFunction) {
-  await page.getByText('Panel B inspection').first().click();
+  await openSampleRecord(page);
   await getButton(page, t('editor.previewPdf')).click();
 }
 
 async function openPreview(page: Page, t: TFunction) {
   await startPreview(page, t);
-  await expect(getButton(page, t('preview.approve'))).toBeEnabled({
-    timeout: 120_000,
-  });
-}
-
-async function approveReport(page: Page, t: TFunction) {
-  await getButton(page, t('preview.approve')).click({ timeout: 120_000 });
-  await expect(getButton(page, t('common.export'))).toBeEnabled();
+  await waitForDraft(page, t);
 }
 
 async function changeApprovedOptions(page: Page, t: TFunction) {
   await openPreview(page, t);
   await approveReport(page, t);
-  await getButton(page, t('preview.options.title')).click();
-  await page.getByRole('radio', { name: '1', exact: true }).click();
-  await getButton(page, t('common.done')).click();
+  await chooseReportOption(page, t, '1');
 }
 
 async function openRevisions(page: Page, t: TFunction) {
@@ -53,7 +51,7 @@ export const scenes: Scene[] = [
     async run(page, t) {
       await page.route('**/print-pdf', () => undefined);
       const printing = page.waitForRequest('**/print-pdf', {
-        timeout: 120_000,
+        timeout: RENDER_TIMEOUT_MS,
       });
       await startPreview(page, t);
       await printing;
@@ -65,7 +63,9 @@ export const scenes: Scene[] = [
     async run(page, t) {
       await page.route('**/print-pdf', route => route.fulfill({ status: 503 }));
       await startPreview(page, t);
-      await page.getByText(t('preview.failed')).waitFor({ timeout: 120_000 });
+      await page
+        .getByText(t('preview.failed'))
+        .waitFor({ timeout: RENDER_TIMEOUT_MS });
     },
   },
   { name: 'preview', controls, run: openPreview },
@@ -81,12 +81,12 @@ export const scenes: Scene[] = [
     name: 'incomplete-measurement',
     controls,
     async run(page, t) {
-      await page.getByText('Panel B inspection').first().click();
+      await openSampleRecord(page);
       await page.locator('input[value="68.4"]').fill('1,2,3');
       await getButton(page, t('editor.previewPdf')).click();
-      await getButton(page, t('preview.editMeasurements')).waitFor({
-        timeout: 120_000,
-      });
+      await page
+        .getByRole('img', { name: 'PDF page 1' })
+        .waitFor({ timeout: RENDER_TIMEOUT_MS });
     },
   },
   {

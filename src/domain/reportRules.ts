@@ -1,7 +1,7 @@
 import type { Measurement } from './measurement';
 import { parseMeasuredValue } from './parseMeasuredValue';
 import type { SubjectChildren } from './recordDetail';
-import type { ReportOptions } from './report';
+import type { ReportOptions, ReportSnapshot } from './report';
 import type { Settings } from './settings';
 
 export const MAX_REPORT_SEQUENCE_NUMBER = 999_999;
@@ -37,6 +37,15 @@ export function getDefaultReportOptions(
     photoQuality: reportDefaults.photoQuality ?? 'standard',
     photosPerRow: reportDefaults.photosPerRow ?? 2,
   };
+}
+
+/** A report keeps the options of its latest revision, such as its language. */
+export function getInitialReportOptions(
+  snapshots: ReportSnapshot[],
+  settings: Settings,
+  region: string,
+): ReportOptions {
+  return snapshots.at(-1)?.options ?? getDefaultReportOptions(settings, region);
 }
 
 export function areOptionsEqual(

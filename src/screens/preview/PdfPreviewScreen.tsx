@@ -2,9 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Screen, Text } from '../../components/ui';
 import type { ReportOptions } from '../../domain/report';
-import { areOptionsEqual } from '../../domain/reportRules';
+import {
+  areOptionsEqual,
+  getInitialReportOptions,
+} from '../../domain/reportRules';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSubjectDetail } from '../../hooks/useRecordDetail';
+import { useServices } from '../../hooks/useServices';
+import { useSettings } from '../../hooks/useSettings';
 import type { ScreenProps } from '../../navigation/routes';
 import type { ReportPreview } from '../../usecases/reports/loadReportPreview';
 import { PreviewContent } from './PreviewContent';
@@ -32,6 +37,8 @@ export function PdfPreviewScreen({
 }: ScreenProps<'PdfPreview'>): ReactElement {
   const { t } = useTranslation();
   const { formatByteSize } = useFormatters();
+  const { locale } = useServices();
+  const settings = useSettings();
   const { subject } = route.params;
   const controller = useReportPreview(subject);
   const actions = usePreviewActions(subject, controller);
@@ -43,17 +50,20 @@ export function PdfPreviewScreen({
 
   const { state } = controller;
   const preview = state.phase === 'ready' ? state.preview : null;
-  const options = chosenOptions ?? preview?.options;
+  const options =
+    chosenOptions ??
+    getInitialReportOptions(snapshots, settings, locale.getRegion());
   const hasEarlierRevisions =
-    preview !== null && snapshots.length > (preview.kind === 'draft' ? 0 : 1);
+    state.phase !== 'loading' &&
+    snapshots.length > (preview?.kind === 'approved' ? 1 : 0);
 
   function applyOptions(changedOptions: ReportOptions): void {
     setIsSheetOpen(false);
     setChosenOptions(changedOptions);
     // An approved PDF stays on screen until the user chooses to update it.
     if (
-      preview?.kind === 'draft' &&
-      !areOptionsEqual(changedOptions, preview.options)
+      preview?.kind !== 'approved' &&
+      !areOptionsEqual(changedOptions, options)
     ) {
       controller.renderDraft(changedOptions);
     }
@@ -93,7 +103,9 @@ export function PdfPreviewScreen({
           <IconButton
             icon="options-outline"
             label={t('preview.options.title')}
-            disabled={preview === null || actions.runningAction !== null}
+            disabled={
+              state.phase === 'loading' || actions.runningAction !== null
+            }
             onPress={() => setIsSheetOpen(true)}
           />
         </>
@@ -104,13 +116,13 @@ export function PdfPreviewScreen({
           preview={preview}
           isOnScreen={state.phase === 'ready' && state.isOnScreen}
           updateReason={getUpdateReason(preview, chosenOptions)}
-          onUpdate={() => options && controller.renderDraft(options)}
+          onUpdate={() => controller.renderDraft(options)}
           onEditMeasurements={openRecord}
         />
       }
     >
       <PreviewContent {...controller} />
-      {isSheetOpen && options && (
+      {isSheetOpen && (
         <ReportOptionsSheet initialOptions={options} onClose={applyOptions} />
       )}
     </Screen>

@@ -80,12 +80,10 @@ export function PreviewFooter({
           }}
         />
       )}
-      {!snapshot && !isBlocked && (
+      {draft && !isBlocked && (
         <Hint
           text={t(
-            draft?.isApprovalStale
-              ? 'preview.staleHint'
-              : 'preview.approveHint',
+            draft.isApprovalStale ? 'preview.staleHint' : 'preview.approveHint',
           )}
         />
       )}

@@ -4,7 +4,7 @@ import type {
   ReportSnapshot,
   ReportSubject,
 } from '../../domain/report';
-import { getDefaultReportOptions } from '../../domain/reportRules';
+import { getInitialReportOptions } from '../../domain/reportRules';
 import type { PdfFile } from '../../reports/stampPageNumbers';
 import type { AppContext } from '../appContext';
 import { findCurrentSnapshot } from '../approval/requireCurrentApproval';
@@ -75,13 +75,13 @@ export async function loadReportPreview(
       }
     }
   }
-  const latestSnapshot = source.detail.snapshots.at(-1);
+  const { snapshots } = source.detail;
   const draft = await renderReport(
     context,
     source,
     options ??
-      latestSnapshot?.options ??
-      getDefaultReportOptions(
+      getInitialReportOptions(
+        snapshots,
         await loadSettings(context),
         context.services.locale.getRegion(),
       ),
@@ -90,6 +90,6 @@ export async function loadReportPreview(
   return {
     ...draft,
     kind: 'draft',
-    isApprovalStale: latestSnapshot !== undefined && snapshot === null,
+    isApprovalStale: snapshots.length > 0 && snapshot === null,
   };
 }
