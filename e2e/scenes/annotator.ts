@@ -8,12 +8,9 @@ import {
   openSampleRecord,
   tapAt,
 } from '../support/drawing';
+import { getButton } from '../support/editor';
 
 const controls = { sampleData: '1' } as const;
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function openSample(page: Page, t: TFunction) {
   await openSampleRecord(page);
@@ -22,7 +19,7 @@ async function openSample(page: Page, t: TFunction) {
 
 async function drawCircle(page: Page, t: TFunction) {
   const canvas = await openSample(page, t);
-  await pressButton(page, t('annotator.tools.circle'));
+  await getButton(page, t('annotator.tools.circle')).click();
   await page.getByRole('radio', { name: t('annotator.colors.green') }).click();
   await dragThrough(canvas, [
     [0.12, 0.2],
@@ -37,9 +34,9 @@ export const scenes: Scene[] = [
     controls,
     async run(page, t) {
       const canvas = await openSample(page, t);
-      await pressButton(page, t('annotator.tools.number'));
+      await getButton(page, t('annotator.tools.number')).click();
       await tapAt(canvas, [0.2, 0.25]);
-      await pressButton(page, t('annotator.editLabel.number'));
+      await getButton(page, t('annotator.editLabel.number')).click();
     },
   },
   {
@@ -47,7 +44,7 @@ export const scenes: Scene[] = [
     controls,
     async run(page, t) {
       await openSample(page, t);
-      await pressButton(page, t('annotator.list.title'));
+      await getButton(page, t('annotator.list.title')).click();
     },
   },
   {
@@ -55,7 +52,7 @@ export const scenes: Scene[] = [
     controls,
     async run(page, t) {
       await drawCircle(page, t);
-      await pressButton(page, t('common.close'));
+      await getButton(page, t('common.close')).click();
     },
   },
   {

@@ -2,7 +2,9 @@ import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import initSqlJs from 'sql.js';
 import { restartApp } from './app';
+import { getButton } from './editor';
 import { readStoredFiles, replaceStoredFile } from './files';
+import { loadTranslator } from './translator';
 
 /** Fractions of an element's width and height. */
 export type Position = [x: number, y: number];
@@ -70,14 +72,10 @@ export async function openSampleRecord(page: Page) {
 }
 
 /** From the Record Editor. Resolves to the drawing surface. */
-export async function openAnnotator(page: Page, t: TFunction) {
-  await page
-    .getByRole('button', {
-      name: t('photos.photoNumber', { number: 1 }),
-      exact: true,
-    })
-    .click();
-  await page.getByRole('button', { name: t('photos.viewer.annotate') }).click();
+export async function openAnnotator(page: Page, translate?: TFunction) {
+  const t = translate ?? (await loadTranslator('en'));
+  await getButton(page, t('photos.photoNumber', { number: 1 })).click();
+  await getButton(page, t('photos.viewer.annotate')).click();
   const canvas = page.getByRole('img', { name: t('annotator.canvas') });
   await canvas.waitFor();
   return canvas;

@@ -79,7 +79,7 @@ export function SignaturesSection({
       ))}
       <Button
         variant="secondary"
-        size="small"
+        size="medium"
         icon="create-outline"
         label={t('signature.add')}
         onPress={() => openPad()}

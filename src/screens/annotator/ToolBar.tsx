@@ -38,6 +38,7 @@ export function ToolBar({ store }: { store: AnnotationStore }): ReactElement {
             key={kind}
             aria-label={t(`annotator.tools.${kind}`)}
             aria-pressed={kind === tool}
+            // Android and iOS have no pressed state for a button.
             accessibilityState={{ selected: kind === tool }}
             onPress={() => store.getState().selectTool(kind)}
             style={[styles.tool, kind === tool && styles.selectedTool]}

@@ -43,6 +43,7 @@ export function ToolHint({
 const styles = StyleSheet.create({
   hint: {
     alignSelf: 'center',
+    maxWidth: 280,
     marginTop: 'auto',
     marginBottom: spacing.md,
     marginHorizontal: spacing.gutter,
