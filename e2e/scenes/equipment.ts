@@ -59,7 +59,7 @@ export const scenes: Scene[] = [
   {
     name: 'picker',
     controls,
-    async run(page, t) {
+    async run(page) {
       await page.getByText('Panel B inspection').click();
       await page.getByRole('button', { name: /Distribution board B/ }).click();
       await page.getByRole('radio', { name: /^Main panel/ }).waitFor();

@@ -22,7 +22,7 @@ interface RecordCardProps {
   onLongPress?(recordId: string): void;
 }
 
-export const RecordCard = memo(function RecordCard({
+function RecordCardView({
   record,
   equipment,
   today,
@@ -77,7 +77,9 @@ export const RecordCard = memo(function RecordCard({
       )}
     </Card>
   );
-});
+}
+
+export const RecordCard = memo(RecordCardView);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

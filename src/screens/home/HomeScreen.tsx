@@ -91,13 +91,7 @@ export function HomeScreen(): ReactElement {
               <RecordList
                 records={matches}
                 resetKey={JSON.stringify([query, filter])}
-                header={
-                  // The gap exists only while the reminder renders something.
-                  <View style={styles.reminder}>
-                    <View />
-                    {matches.length > 0 && <BackupReminder />}
-                  </View>
-                }
+                header={matches.length > 0 && <BackupReminder />}
                 emptyState={
                   <EmptyState
                     icon="search-outline"
@@ -139,5 +133,4 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
-  reminder: { gap: spacing.md },
 });
