@@ -1,6 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/server/chromium.mts';
 
+const VITE_OPTIONS = '--config dev/vite.config.mts --logLevel error';
+
 const port = process.env.PREVIEW_PORT ?? '5174';
 const baseURL = `http://127.0.0.1:${port}`;
 
@@ -29,10 +31,11 @@ export default defineConfig({
     },
   },
   webServer: {
-    command: `npm run dev -- --port ${port}`,
+    // A bundled preview loads several times faster than the dev server's modules.
+    command: `vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS}`,
     cwd: __dirname,
     url: baseURL,
-    env: { PREVIEW_WATCH: 'off' },
+    env: { PREVIEW_PORT: port },
     timeout: 180_000,
   },
 });

@@ -6,13 +6,10 @@ import { createPdfEndpoint } from './server/pdfEndpoint.mts';
 
 const { transformAsync } = createRequire(import.meta.url)('@babel/core');
 
-const { port = '5173' } = parseArgs({
+const { port = process.env.PREVIEW_PORT ?? '5173' } = parseArgs({
   options: { port: { type: 'string' } },
   strict: false,
 }).values;
-
-/** Set by Playwright, so that saving a file does not reload a page under test. */
-const isWatchDisabled = process.env.PREVIEW_WATCH === 'off';
 
 /** `.web.js` selects the libraries' own browser builds. The app has none. */
 const extensions = ['.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -40,6 +37,10 @@ function createWorkletsPlugin(pathPattern: RegExp) {
   };
 }
 
+const libraryWorkletsPlugin = createWorkletsPlugin(
+  /react-native-(gesture-handler|keyboard-controller)\/.*\.js$/,
+);
+
 export default defineConfig({
   root: import.meta.dirname,
   // Servers on different ports must not rewrite each other's dependencies.
@@ -47,8 +48,16 @@ export default defineConfig({
   plugins: [
     react(),
     createWorkletsPlugin(/^(?!.*node_modules).*\/src\/.*\.tsx?$/),
+    { ...libraryWorkletsPlugin, apply: 'build' },
     createPdfEndpoint(),
   ],
+  build: {
+    outDir: `../build/preview-${port}`,
+    emptyOutDir: true,
+    minify: false,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: Infinity,
+  },
   define: { global: 'globalThis', __DEV__: 'true' },
   resolve: {
     // A string would also match Skia's `react-native/Libraries/…` import.
@@ -92,11 +101,7 @@ export default defineConfig({
     ],
     rolldownOptions: {
       resolve: { extensions },
-      plugins: [
-        createWorkletsPlugin(
-          /react-native-(gesture-handler|keyboard-controller)\/.*\.js$/,
-        ),
-      ],
+      plugins: [libraryWorkletsPlugin],
     },
   },
   server: {
@@ -104,6 +109,6 @@ export default defineConfig({
     host: '127.0.0.1',
     port: Number(port),
     strictPort: true,
-    ...(isWatchDisabled && { watch: null, hmr: false }),
   },
+  preview: { port: Number(port) },
 });
