@@ -1,0 +1,60 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../components/records/joinDetails';
+import type { Customer } from '../../domain/customer';
+import { getAssignableRecords } from '../../domain/customerLists';
+import { useAppContext } from '../../hooks/useAppContext';
+import { useEquipmentById } from '../../hooks/useEquipmentById';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useRecordSearch } from '../../hooks/useRecordSearch';
+import { useStoredList } from '../../hooks/useStoredQuery';
+import { assignRecords } from '../../usecases/customers/assignRecords';
+import { AssignSheet } from './AssignSheet';
+
+interface AssignRecordsSheetProps {
+  customer: Customer;
+  onClose(): void;
+}
+
+export function AssignRecordsSheet({
+  customer,
+  onClose,
+}: AssignRecordsSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatRelativeDay } = useFormatters();
+  const context = useAppContext();
+  const list = useStoredList('records');
+  const equipmentById = useEquipmentById();
+  const [query, setQuery] = useState('');
+  const candidates = useMemo(
+    () => getAssignableRecords(list.data ?? [], equipmentById, customer.id),
+    [customer.id, equipmentById, list.data],
+  );
+  const matches = useRecordSearch(candidates, query);
+
+  return (
+    <AssignSheet
+      customerName={customer.name}
+      texts={{
+        title: t('customers.assign.recordsTitle'),
+        hint: t('customers.assign.recordsHint'),
+        search: t('home.search'),
+        empty: t('customers.assign.noRecords'),
+        noResults: t('home.noResults.title'),
+      }}
+      source={list}
+      matches={matches}
+      query={query}
+      onChangeQuery={setQuery}
+      describeRow={record => ({
+        title: record.title,
+        subtitle: joinDetails([
+          equipmentById.get(record.equipmentId ?? '')?.name,
+          formatRelativeDay(record.createdAt),
+        ]),
+      })}
+      onAssign={ids => assignRecords(context, customer.id, ids)}
+      onClose={onClose}
+    />
+  );
+}
