@@ -14,6 +14,13 @@ import type { DictationFailure } from '../../services/speechRecognizer';
 
 export type DictationProblem = DictationFailure | 'tooLong';
 
+interface DictationSession {
+  /** The text without the utterance in progress. */
+  base: TextWithCursor;
+  /** False while a permission prompt can be open. */
+  hasStarted: boolean;
+}
+
 interface Dictation {
   isSupported: boolean;
   isListening: boolean;
@@ -43,7 +50,7 @@ export function useDictation(
   );
   const [isListening, setIsListening] = useState(false);
   const [problem, setProblem] = useState<DictationProblem | null>(null);
-  const activeSession = useRef<{ base: TextWithCursor } | null>(null);
+  const activeSession = useRef<DictationSession | null>(null);
   const latestOnChange = useRef(onChange);
   useEffect(() => {
     latestOnChange.current = onChange;
@@ -68,7 +75,8 @@ export function useDictation(
   useFocusEffect(useCallback(() => cancel, [cancel]));
 
   useAppStateChange(status => {
-    if (status === 'background') {
+    // Android's permission prompt also reports the background.
+    if (status === 'background' && activeSession.current?.hasStarted) {
       stop();
     } else if (status === 'active') {
       // The user may have installed or removed a language meanwhile.
@@ -80,7 +88,7 @@ export function useDictation(
     if (dictationLocale === null) {
       return;
     }
-    const session = { base: insertionPoint };
+    const session = { base: insertionPoint, hasStarted: false };
     activeSession.current = session;
     setIsListening(true);
     setProblem(null);
@@ -114,6 +122,9 @@ export function useDictation(
         onPartialText: speech => applySpeech(speech, false),
         onFinalText: speech => applySpeech(speech, true),
         onEnd: endSession,
+      })
+      .then(() => {
+        session.hasStarted = true;
       })
       .catch(() => endSession('failed'));
   }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { StatusBadge } from '../../components/records/StatusBadge';
 import { ListRow, Section } from '../../components/ui';
 import type { FieldRecord } from '../../domain/record';
@@ -30,7 +31,11 @@ export function LinkedRecordsSection({
         subtitle={t(`editor.followUp.${relation}`, {
           date: formatDate(createdAt),
         })}
-        trailing={<StatusBadge status={status} />}
+        trailing={
+          <View>
+            <StatusBadge status={status} />
+          </View>
+        }
         onPress={() => switchRecord({ id })}
       />
     );

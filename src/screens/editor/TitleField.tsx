@@ -36,7 +36,7 @@ export function TitleField({
       variant="title"
       label={t('editor.title')}
       hideLabel
-      placeholder={t('editor.title')}
+      placeholder={t('editor.titlePlaceholder')}
       value={title}
       // The field is multiline only so that a long title wraps.
       onChangeText={text => setTitle(text.replace(/[\r\n]+/g, ' '))}

@@ -143,6 +143,6 @@ const styles = StyleSheet.create({
     fontWeight: '600',
     fontVariant: ['tabular-nums'],
   },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '45%' },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flexGrow: 1, flexBasis: '45%' },
 });

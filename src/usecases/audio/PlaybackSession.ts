@@ -100,7 +100,9 @@ export class PlaybackSession {
       await this.context.services.audioPlayer.stop().catch(() => undefined);
       await file.release();
     }
-    this.updateState(STOPPED_PLAYBACK);
+    if (this.state.noteId !== null) {
+      this.updateState(STOPPED_PLAYBACK);
+    }
   }
 
   private updateState(changes: Partial<PlaybackState>): void {

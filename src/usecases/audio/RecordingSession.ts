@@ -178,11 +178,16 @@ export class RecordingSession {
     }
   }
 
-  private async stopRecorder(): Promise<void> {
+  /** Resolves to the recorder's error, or null. */
+  private async stopRecorder(): Promise<unknown> {
     const { audioRecorder, wakeLock } = this.context.services;
     // An interrupted recorder can reject although its file is complete.
-    await audioRecorder.stop().catch(() => undefined);
+    const stopError = await audioRecorder.stop().then(
+      () => null,
+      (error: unknown) => error,
+    );
     wakeLock.release();
+    return stopError;
   }
 
   private async finishRecording(
@@ -190,7 +195,14 @@ export class RecordingSession {
     reason: StopReason,
   ): Promise<void> {
     this.setState({ status: 'saving', ...recording.progress });
-    await this.stopRecorder();
+    const stopError = await this.stopRecorder();
+    const byteCount = await this.context.services.fileSystem
+      .getFileSize(recording.file.path)
+      .catch(() => null);
+    if (byteCount === 0 || recording.progress.elapsedMs === 0) {
+      const problem = stopError instanceof AppError ? stopError : 'empty';
+      return this.releaseRecording(recording, { status: 'idle', problem });
+    }
     const elapsedMs = Math.min(
       recording.progress.elapsedMs,
       MAX_AUDIO_DURATION_MS,
@@ -206,14 +218,7 @@ export class RecordingSession {
     this.setState({ status: 'saving', ...progress });
     try {
       // The size is null on a retry, when the file has been moved already.
-      const byteCount = await fileSystem.getFileSize(file.path);
-      if (byteCount === 0 || progress.elapsedMs === 0) {
-        return await this.releaseRecording(recording, {
-          status: 'idle',
-          problem: 'empty',
-        });
-      }
-      if (byteCount !== null) {
+      if ((await fileSystem.getFileSize(file.path)) !== null) {
         const path = getRecordingPath(this.context, recording);
         await fileSystem.moveFile(file.path, path);
       }

@@ -14,7 +14,6 @@ import { parseMeasuredValue } from '../../../domain/parseMeasuredValue';
 import { useAppContext } from '../../../hooks/useAppContext';
 import { useAutosavedValue } from '../../../hooks/useAutosave';
 import { useLanguage } from '../../../hooks/useLanguage';
-import { spacing } from '../../../theme';
 import {
   deleteMeasurement,
   moveMeasurement,
@@ -138,32 +137,32 @@ export const MeasurementRow = memo(function MeasurementRowContent({
         </Text>
       )}
       {isActive && (
-        <View style={styles.toolbar}>
-          <MeasurementShortcuts
-            field={field}
-            input={input}
-            suggestions={suggestions}
-            onChangeValueText={changeValueText}
-            onChooseUnit={text => setInput({ ...input, unit: text })}
-            onChooseSuggestion={suggestion => {
-              setInput({ ...input, ...suggestion });
-              valueRef.current?.focus();
-            }}
-          />
-          <RowMenu
-            label={t('measurements.options', { number })}
-            title={label.trim() || t('measurements.row', { number })}
-            deleteQuestion={
-              label === '' && valueText === ''
-                ? null
-                : t('measurements.deleteTitle')
-            }
-            isFirst={measurement.position === 0}
-            isLast={isLast}
-            onMove={offset => moveMeasurement(context, measurement, offset)}
-            onDelete={() => deleteMeasurement(context, measurement)}
-          />
-        </View>
+        <MeasurementShortcuts
+          field={field}
+          input={input}
+          suggestions={suggestions}
+          onChangeValueText={changeValueText}
+          onChooseUnit={text => setInput({ ...input, unit: text })}
+          onChooseSuggestion={suggestion => {
+            setInput({ ...input, ...suggestion });
+            valueRef.current?.focus();
+          }}
+          menu={
+            <RowMenu
+              label={t('measurements.options', { number })}
+              title={label.trim() || t('measurements.row', { number })}
+              deleteQuestion={
+                label === '' && valueText === ''
+                  ? null
+                  : t('measurements.deleteTitle')
+              }
+              isFirst={measurement.position === 0}
+              isLast={isLast}
+              onMove={offset => moveMeasurement(context, measurement, offset)}
+              onDelete={() => deleteMeasurement(context, measurement)}
+            />
+          }
+        />
       )}
       <MeasurementError
         parsed={parseMeasuredValue(valueText, inputLanguage)}
@@ -182,10 +181,4 @@ const styles = StyleSheet.create({
   reading: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: 6 },
   value: { flex: FIELD_WIDTHS.value },
   unit: { flex: FIELD_WIDTHS.unit },
-  toolbar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    marginEnd: -spacing.sm,
-  },
 });

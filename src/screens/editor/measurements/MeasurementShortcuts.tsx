@@ -1,23 +1,23 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Chip } from '../../../components/ui';
+import { ScrollView, View } from 'react-native';
+import { Chip, Pressable, Text } from '../../../components/ui';
 import {
   suggestLabels,
   suggestUnits,
   type MeasurementSuggestion,
 } from '../../../domain/measurementSuggestions';
 import { toggleSymbol } from '../../../domain/parseMeasuredValue';
-import { spacing } from '../../../theme';
+import { createThemedStyles, radius, spacing } from '../../../theme';
 import type { MeasurementInput } from '../../../usecases/measurements/editMeasurements';
 
 export type MeasurementField = 'label' | 'valueText' | 'unit';
 
-/** Decimal keypads have none of these keys. */
+/** Decimal keypads have none of these keys. The marks prevent RTL mirroring. */
 const SYMBOL_KEYS = [
   { symbol: '-', text: '−', name: 'minus' },
-  { symbol: '<', text: '<', name: 'lessThan' },
-  { symbol: '>', text: '>', name: 'greaterThan' },
+  { symbol: '<', text: '\u200e<\u200e', name: 'lessThan' },
+  { symbol: '>', text: '\u200e>\u200e', name: 'greaterThan' },
 ] as const;
 
 interface MeasurementShortcutsProps {
@@ -25,74 +25,103 @@ interface MeasurementShortcutsProps {
   field: MeasurementField;
   input: MeasurementInput;
   suggestions: MeasurementSuggestion[];
+  /** The button at the end of the first line. */
+  menu: ReactNode;
   onChangeValueText(valueText: string): void;
   onChooseUnit(unit: string): void;
   onChooseSuggestion(suggestion: MeasurementSuggestion): void;
 }
 
-/** The chips that save typing in `field`. */
+function HorizontalList({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      contentContainerStyle={styles.list}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** The keys and suggestions that save typing in `field`. */
 export function MeasurementShortcuts({
   field,
   input,
   suggestions,
+  menu,
   onChangeValueText,
   onChooseUnit,
   onChooseSuggestion,
 }: MeasurementShortcutsProps): ReactElement {
   const { t } = useTranslation();
-  const labels =
-    field === 'label' ? suggestLabels(suggestions, input.label) : [];
-  const showsUnits =
-    field === 'unit' || (input.unit === '' && labels.length === 0);
+  const styles = useStyles();
+
+  const labelChips = suggestLabels(suggestions, input.label).map(
+    ({ label, unit }) => (
+      <Chip
+        key={`${label}\n${unit}`}
+        label={unit ? t('measurements.suggestion', { label, unit }) : label}
+        style={styles.chip}
+        onPress={() => onChooseSuggestion({ label, unit: unit || input.unit })}
+      />
+    ),
+  );
+  const symbolKeys = SYMBOL_KEYS.map(({ symbol, text, name }) => (
+    <Pressable
+      key={symbol}
+      aria-label={t(`measurements.${name}`)}
+      style={styles.key}
+      onPress={() => onChangeValueText(toggleSymbol(input.valueText, symbol))}
+    >
+      <Text variant="title" tone="secondary" align="center">
+        {text}
+      </Text>
+    </Pressable>
+  ));
+  const unitChips = suggestUnits(suggestions, input.label).map(unit => (
+    <Chip
+      key={unit}
+      label={unit}
+      selected={unit === input.unit}
+      style={styles.chip}
+      onPress={() => onChooseUnit(unit)}
+    />
+  ));
+  const shortcuts = {
+    label: labelChips.length > 0 ? labelChips : unitChips,
+    valueText: symbolKeys,
+    unit: unitChips,
+  };
 
   return (
-    <ScrollView
-      key={field}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="always"
-      style={styles.strip}
-      contentContainerStyle={styles.chips}
-    >
-      {labels.map(({ label, unit }) => (
-        <Chip
-          key={`${label}\n${unit}`}
-          label={unit ? t('measurements.suggestion', { label, unit }) : label}
-          style={styles.suggestion}
-          onPress={() => onChooseSuggestion({ label, unit })}
-        />
-      ))}
-      {field === 'valueText' &&
-        SYMBOL_KEYS.map(({ symbol, text, name }) => (
-          <Chip
-            key={symbol}
-            // The mark keeps a right-to-left layout from mirroring < and >.
-            label={`\u200e${text}\u200e`}
-            aria-label={t(`measurements.${name}`)}
-            role="checkbox"
-            selected={input.valueText.includes(symbol)}
-            tone="primary"
-            onPress={() =>
-              onChangeValueText(toggleSymbol(input.valueText, symbol))
-            }
-          />
-        ))}
-      {showsUnits &&
-        suggestUnits(suggestions, input.label).map(unit => (
-          <Chip
-            key={unit}
-            label={unit}
-            selected={unit === input.unit}
-            style={styles.suggestion}
-            onPress={() => onChooseUnit(unit)}
-          />
-        ))}
-    </ScrollView>
+    <>
+      <View style={styles.toolbar}>
+        <HorizontalList key={field}>{shortcuts[field]}</HorizontalList>
+        {menu}
+      </View>
+      {field === 'valueText' && input.unit === '' && (
+        <HorizontalList>{unitChips}</HorizontalList>
+      )}
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  strip: { flex: 1 },
-  chips: { gap: spacing.sm },
-  suggestion: { maxWidth: 240 },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginEnd: -spacing.md,
+  },
+  list: { gap: spacing.sm },
+  chip: { maxWidth: 260 },
+  key: {
+    justifyContent: 'center',
+    minWidth: 64,
+    borderRadius: radius.md,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));
