@@ -9,6 +9,8 @@ import {
 import { AppError } from '../domain/errors';
 import type { Size } from '../domain/photoGeometry';
 
+const MAX_BILINEAR_RATIO = 1.5;
+
 export interface EncodedImage extends Size {
   bytes: Uint8Array;
 }
@@ -66,13 +68,18 @@ export function renderImage(
   });
 }
 
-/** The caller disposes the result. */
+/**
+ * The caller disposes the result. Mipmaps average the pixels that bilinear
+ * sampling alone would skip; `drawImageRectOptions` would ignore them.
+ */
 export function scaleImage(image: SkImage, size: Size): SkImage {
+  const ratio = image.width() / size.width;
+  // Blending two mipmap levels is slow, and a slight reduction gains nothing.
+  const mipmapMode =
+    ratio > MAX_BILINEAR_RATIO ? MipmapMode.Linear : MipmapMode.None;
   return renderImage(size, canvas => {
     canvas.scale(size.width / image.width(), size.height / image.height());
-    // Mipmaps average the pixels that bilinear sampling alone would skip.
-    // `drawImageRectOptions` ignores them, because it samples strictly.
-    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, mipmapMode);
   });
 }
 

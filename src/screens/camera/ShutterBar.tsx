@@ -3,17 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { PhotoThumbnail } from '../../components/media/PhotoThumbnail';
-import { Pressable, Spinner, Text } from '../../components/ui';
+import { Button, Pressable, Spinner, Text } from '../../components/ui';
 import { COUNT_LIMITS } from '../../domain/limits';
 import type { Photo } from '../../domain/photo';
 import { useFormatters } from '../../hooks/useFormatters';
-import {
-  createThemedStyles,
-  mediaColors,
-  radius,
-  sizes,
-  spacing,
-} from '../../theme';
+import { mediaColors, radius, spacing } from '../../theme';
 import type { Capture } from './useCapture';
 
 const THUMBNAIL_SIZE = 54;
@@ -37,7 +31,6 @@ export function ShutterBar({
 }: ShutterBarProps): ReactElement {
   const { t } = useTranslation();
   const { formatInteger } = useFormatters();
-  const styles = useStyles();
   const navigation = useNavigation();
   const lastPhoto = photos.at(-1);
   const lastPhotoId = lastShot?.photoId ?? lastPhoto?.id;
@@ -110,27 +103,20 @@ export function ShutterBar({
           </View>
         </Pressable>
         <View style={styles.side}>
-          <Pressable
+          <Button
+            size="medium"
+            label={t('common.done')}
             disabled={isBusy}
             onPress={() => navigation.goBack()}
             style={styles.done}
-          >
-            <Text
-              variant="bodyStrong"
-              tone="onPrimary"
-              align="center"
-              maxFontSizeMultiplier={1.3}
-            >
-              {t('common.done')}
-            </Text>
-          </Pressable>
+          />
         </View>
       </View>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   bar: { gap: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xl },
   row: { flexDirection: 'row', alignItems: 'center' },
   side: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.sm },
@@ -160,13 +146,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: mediaColors.text,
   },
   disabled: { opacity: 0.35 },
-  done: {
-    justifyContent: 'center',
-    minWidth: 80,
-    maxWidth: '100%',
-    minHeight: sizes.button,
-    paddingHorizontal: spacing.md,
-    borderRadius: radius.md,
-    backgroundColor: colors.primary,
-  },
-}));
+  done: { minWidth: 80, maxWidth: '100%', paddingHorizontal: spacing.xs },
+});
