@@ -17,7 +17,9 @@ export const scenes: Scene[] = [
     name: 'records',
     controls,
     run: (page, t) =>
-      page.getByText(t('home.overdueCount', { count: 1 })).waitFor(),
+      page
+        .getByRole('button', { name: t('home.overdueCount', { count: 1 }) })
+        .waitFor(),
   },
   {
     name: 'severity-filter',

@@ -38,6 +38,7 @@ export interface RecordListProps {
   action?: ReactNode;
   /** When it changes, as with a new search, the list returns to its top. */
   resetKey?: string;
+  onSelectingChange?(isSelecting: boolean): void;
 }
 
 /** Date sections of record cards, with selection for a visit report. */
@@ -47,6 +48,7 @@ export function RecordList({
   emptyState,
   action,
   resetKey,
+  onSelectingChange,
 }: RecordListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -68,6 +70,12 @@ export function RecordList({
     setPageCount(1);
   }, [resetKey]);
 
+  const isSelecting = selectedIds !== null;
+  useEffect(() => {
+    onSelectingChange?.(isSelecting);
+    return () => onSelectingChange?.(false);
+  }, [isSelecting, onSelectingChange]);
+
   const openRecord = useCallback(
     (id: string) => navigation.navigate('RecordEditor', { target: { id } }),
     [navigation],
@@ -81,7 +89,7 @@ export function RecordList({
         {row.startsSection && (
           <View style={isFirst ? styles.firstHeading : styles.heading}>
             <SectionTitle>{t(`home.sections.${row.section}`)}</SectionTitle>
-            {isFirst && selectedIds === null && (
+            {isFirst && !isSelecting && (
               <Button
                 variant="text"
                 size="small"

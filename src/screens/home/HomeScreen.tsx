@@ -9,24 +9,22 @@ import { RecordList } from '../../components/records/RecordList';
 import {
   EmptyState,
   FloatingActionButton,
-  Icon,
   IconButton,
-  Pressable,
   QueryBoundary,
   Screen,
-  Text,
 } from '../../components/ui';
 import { useStartRecord } from '../../hooks/useStartRecord';
 import { useStoredList } from '../../hooks/useStoredQuery';
 import { createFilterStore } from '../../store/filterStore';
-import { spacing } from '../../theme';
 import { FilterBar } from './FilterBar';
+import { OverdueButton } from './OverdueButton';
 import { useHomeRecords } from './useHomeRecords';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const startRecord = useStartRecord();
+  const [isSelecting, setIsSelecting] = useState(false);
   const [filterStore] = useState(createFilterStore);
   const { query, filter, changeFilter, reset } = useStore(filterStore);
   const { source, matches, hasRecords, overdueCount } = useHomeRecords(
@@ -57,22 +55,13 @@ export function HomeScreen(): ReactElement {
       actions={
         <>
           {overdueCount > 0 && (
-            <Pressable
+            <OverdueButton
+              overdueCount={overdueCount}
               onPress={() => {
                 reset();
                 changeFilter({ isOverdueOnly: true });
               }}
-              style={styles.overdue}
-            >
-              <Icon name="time" size={16} tone="danger" />
-              <Text
-                variant="detailStrong"
-                tone="danger"
-                maxFontSizeMultiplier={1.5}
-              >
-                {t('home.overdueCount', { count: overdueCount })}
-              </Text>
-            </Pressable>
+            />
           )}
           {(hasRecords || visitReports.length > 0) && (
             <IconButton
@@ -90,8 +79,11 @@ export function HomeScreen(): ReactElement {
             hasRecords ? (
               <RecordList
                 records={matches}
+                onSelectingChange={setIsSelecting}
                 resetKey={JSON.stringify([query, filter])}
-                header={matches.length > 0 && <BackupReminder />}
+                header={
+                  query === '' && matches.length > 0 && <BackupReminder />
+                }
                 emptyState={
                   <EmptyState
                     icon="search-outline"
@@ -120,17 +112,9 @@ export function HomeScreen(): ReactElement {
           <FloatingActionButton {...newRecordButton} />
         )}
       </View>
-      <AdBanner />
+      {!isSelecting && <AdBanner />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  body: { flex: 1 },
-  overdue: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
-  },
-});
+const styles = StyleSheet.create({ body: { flex: 1 } });
