@@ -1,4 +1,5 @@
 import { getTextDirection } from '../domain/languages';
+import { concatenateBytes } from '../encryption/primitives';
 import { PAGE_LAYOUTS } from './pageLayout';
 import { getDocumentTitle } from './renderReportHtml';
 import type { ReportContent } from './reportContent';
@@ -20,14 +21,20 @@ export async function stampPageNumbers(
   bytes: Uint8Array,
   content: ReportContent,
 ): Promise<PdfFile> {
-  const { PDFDocument, ParseSpeeds, rgb, StandardFonts } =
+  const { PDFDocument, ParseSpeeds, PDFRef, rgb, StandardFonts } =
     await import('@cantoo/pdf-lib');
   const pdf = await PDFDocument.load(bytes, {
-    forIncrementalUpdate: true,
     parseSpeed: ParseSpeeds.Fastest,
     updateMetadata: false,
   });
+  // Changes are marked by hand: `forIncrementalUpdate` finds them by searching
+  // the whole document for each one, which is quadratic in the page count.
+  const snapshot = pdf.takeSnapshot();
   pdf.setTitle(getDocumentTitle(content));
+  const { Info } = pdf.context.trailerInfo;
+  if (Info instanceof PDFRef) {
+    snapshot.markRefForSave(Info);
+  }
 
   const font = pdf.embedStandardFont(StandardFonts.Helvetica);
   const style = { font, size: FONT_SIZE, color: rgb(0.36, 0.42, 0.5) };
@@ -48,12 +55,16 @@ export async function stampPageNumbers(
       x: page.getWidth() - margins.right - rightWidth,
       y: BASELINE,
     });
+    // iOS stores a page's resources as separate objects.
+    const { Resources, Font, Contents } = page.node.normalizedEntries();
+    snapshot.markObjsForSave([page.node, Resources, Font, Contents!]);
+  });
+  const increment = await pdf.saveIncremental(snapshot, {
+    useObjectStreams: false,
+    objectsPerTick: Infinity,
   });
   return {
-    bytes: await pdf.save({
-      useObjectStreams: false,
-      objectsPerTick: Infinity,
-    }),
+    bytes: concatenateBytes([bytes, increment]),
     pageCount: pages.length,
   };
 }

@@ -7,7 +7,7 @@ export const REPORT_STYLES: Markup = {
   html: `
 * { box-sizing: border-box; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-body { margin: 0; color: ${colors.text}; font: 10pt/1.5 -apple-system, Roboto, Inter, sans-serif; font-variant-ligatures: no-common-ligatures no-contextual; text-rendering: geometricPrecision; overflow-wrap: break-word; }
+body { margin: 0; color: ${colors.text}; font: 10pt/1.5 -apple-system, Roboto, sans-serif; font-variant-ligatures: no-common-ligatures no-contextual; text-rendering: geometricPrecision; overflow-wrap: break-word; }
 bdi, .paragraphs { white-space: pre-wrap; }
 .paragraphs { unicode-bidi: plaintext; }
 table { width: 100%; table-layout: fixed; border-collapse: separate; border-spacing: 0; }

@@ -143,7 +143,8 @@ test('offers an update when the customer changed after approval', async () => {
 test('warns about damaged items that the PDF leaves out', async () => {
   await corruptRow(context, 'customers', customer.id);
   renderPreview();
+  await findEnabledButton('Approve');
   expect(
-    await findText('1 damaged item is left out of this PDF.'),
+    screen.getByText('1 damaged item is left out of this PDF.'),
   ).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import type { Annotation } from '../../domain/annotation';
 import type { BusinessProfile } from '../../domain/businessProfile';
-import { hasErrorCode, type ErrorCode } from '../../domain/errors';
+import { AppError, hasErrorCode, type ErrorCode } from '../../domain/errors';
 import type { Photo } from '../../domain/photo';
 import { getRotatedSize, getWorkingSize } from '../../domain/photoGeometry';
 import type { ReportOptions } from '../../domain/report';
@@ -145,9 +145,13 @@ export async function loadPhotoImages(
 export async function findDamagedPhotoIds(
   { services, mediaStore }: AppContext,
   photos: Photo[],
+  signal?: AbortSignal,
 ): Promise<string[]> {
   const damagedIds: string[] = [];
   for (const { id, fileId } of photos) {
+    if (signal?.aborted) {
+      throw new AppError('cancelled', 'findDamagedPhotoIds was aborted');
+    }
     const isIntact = await findReadable(async () => {
       const file = mediaStore.locateFile(getMediaPath(fileId));
       const reader = await openEncryptedReader(services, file);

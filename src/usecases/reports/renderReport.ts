@@ -146,7 +146,7 @@ export async function renderReport(
   // checked while the web view prints; damage is rare, and costs a second print.
   const [firstPdf, damagedIds] = await Promise.all([
     createPdf(context, input),
-    findDamagedPhotoIds(context, photos),
+    findDamagedPhotoIds(context, photos, signal),
   ]);
   const removedIds = damagedIds.filter(id => input.photoImages.delete(id));
   const pdf =
