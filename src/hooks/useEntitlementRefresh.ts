@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import type { AppContext } from '../usecases/appContext';
 import { refreshEntitlement } from '../usecases/billing/refreshEntitlement';
+import { useAccess } from './useAccess';
 import { useAppContext } from './useAppContext';
 import { useAppStateChange } from './useAppStateChange';
 
@@ -12,6 +13,9 @@ function refreshInBackground(context: AppContext): void {
 /** Refreshes Pro at startup, on resume, on reconnection and on store events. */
 export function useEntitlementRefresh(): void {
   const context = useAppContext();
+  // The cached access follows commits only once it is observed, and the first
+  // grant can precede every screen.
+  useAccess();
 
   useEffect(() => {
     const { billing, connectivity } = context.services;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Settings } from '../../domain/settings';
 import { useAccess } from '../../hooks/useAccess';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
@@ -41,11 +42,13 @@ export function ProSettingsSection(): ReactElement {
             icon="ribbon-outline"
             title={t('pro.name')}
             trailing={
-              <Badge
-                icon="checkmark-circle"
-                tint="success"
-                label={t('pro.settings.proStatus')}
-              />
+              <View>
+                <Badge
+                  icon="checkmark-circle"
+                  tint="success"
+                  label={t('pro.settings.proStatus')}
+                />
+              </View>
             }
           />
           <ListRow

@@ -97,9 +97,11 @@ export function CustomerListScreen(): ReactElement {
       }
     >
       <QueryBoundary query={list}>
-        {() =>
+        {rows =>
           matches.length > 0 ? (
             <CardList
+              // FlashList throws when a deleted row reports a late layout.
+              key={rows.length}
               rows={matches}
               renderCard={renderCard}
               header={

@@ -11,7 +11,7 @@ import {
 /** Confirms with the counts of what is kept, then deletes. */
 export function useDeleteCustomer(
   onDeleted?: () => void,
-): UseMutationResult<void, Error, Customer> {
+): UseMutationResult<void, unknown, Customer> {
   const { t } = useTranslation();
   const context = useAppContext();
   const confirm = useConfirm();

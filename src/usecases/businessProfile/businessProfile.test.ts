@@ -30,8 +30,11 @@ async function saveNewLogo() {
   return (await readBusinessProfile(context.database.reader))!.logo!.fileId;
 }
 
+/** Every file but the marker of the active storage generation. */
 function getFilePaths() {
-  return [...context.services.fileSystem.files.keys()];
+  return [...context.services.fileSystem.files.keys()].filter(
+    path => !path.endsWith('/active'),
+  );
 }
 
 function refundPro() {

@@ -1,0 +1,67 @@
+import type { Locator, Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import { COLORS, createPng } from '../../test/images';
+import { getButton } from './editor';
+import { catchDownload, chooseFiles } from './files';
+
+export const PRO_SAMPLES = { sampleData: '1', purchase: 'owned' } as const;
+
+export function getTab(page: Page, name: string): Locator {
+  return page.getByRole('tab', { name, exact: true });
+}
+
+/** A card or row whose accessible name starts with `title`. */
+export function getRow(page: Page, title: string): Locator {
+  const escapedTitle = title.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+  return page.getByRole('button', { name: new RegExp(`^${escapedTitle}`) });
+}
+
+export async function openUpgrade(page: Page, t: TFunction): Promise<void> {
+  await getTab(page, t('shell.tabs.settings')).click();
+  await getRow(page, t('pro.settings.upgrade')).click();
+  await getButton(page, t('pro.upgrade.buy')).waitFor();
+}
+
+export async function openBusinessProfile(
+  page: Page,
+  t: TFunction,
+): Promise<void> {
+  await getTab(page, t('shell.tabs.settings')).click();
+  await getRow(page, t('pro.profile.title')).click();
+  await getButton(page, t('common.save')).waitFor();
+}
+
+export async function openWorkspace(
+  page: Page,
+  t: TFunction,
+  name: string,
+): Promise<void> {
+  await getTab(page, t('shell.tabs.customers')).click();
+  await getRow(page, name).click();
+  await getButton(page, t('customers.assign.start')).waitFor();
+}
+
+/** A transparent PNG with a blue top-left and a red bottom-right quadrant. */
+export async function addLogo(page: Page, t: TFunction): Promise<void> {
+  const bytes = await createPng({
+    width: 200,
+    height: 200,
+    background: COLORS.transparent,
+    blocks: [
+      { x: 0, y: 0, width: 100, height: 100, fill: COLORS.blue },
+      { x: 100, y: 100, width: 100, height: 100, fill: COLORS.red },
+    ],
+  });
+  await getButton(page, t('pro.profile.addLogo')).click();
+  await chooseFiles(getRow(page, t('pro.profile.fromFiles')), [
+    { name: 'logo.png', bytes },
+  ]);
+  await getButton(page, t('pro.profile.removeLogo')).waitFor();
+}
+
+/** From the Record Editor, in English: previews, approves and exports. */
+export async function exportOpenRecord(page: Page): Promise<Uint8Array> {
+  await getButton(page, 'Preview PDF').click();
+  await getButton(page, 'Approve').click({ timeout: 120_000 });
+  return (await catchDownload(getButton(page, 'Export'))).bytes;
+}
