@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton, Screen, Text } from '../../components/ui';
 import type { ReportOptions } from '../../domain/report';
 import {
@@ -11,12 +12,16 @@ import { useSubjectDetail } from '../../hooks/useRecordDetail';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import type { ScreenProps } from '../../navigation/routes';
+import { sizes, spacing } from '../../theme';
 import type { ReportPreview } from '../../usecases/reports/loadReportPreview';
 import { PreviewContent } from './PreviewContent';
 import { PreviewFooter } from './PreviewFooter';
 import { ReportOptionsSheet } from './ReportOptionsSheet';
 import { usePreviewActions } from './usePreviewActions';
 import { useReportPreview } from './useReportPreview';
+
+/** In dp: the app bar with its title, the PDF's size and one button. */
+const MIN_ONE_ROW_WIDTH = 360;
 
 function getUpdateReason(
   preview: ReportPreview | null,
@@ -37,6 +42,7 @@ export function PdfPreviewScreen({
 }: ScreenProps<'PdfPreview'>): ReactElement {
   const { t } = useTranslation();
   const { formatByteSize } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
   const { locale } = useServices();
   const settings = useSettings();
   const { subject } = route.params;
@@ -56,6 +62,18 @@ export function PdfPreviewScreen({
   const hasEarlierRevisions =
     state.phase !== 'loading' &&
     snapshots.length > (preview?.kind === 'approved' ? 1 : 0);
+
+  const fitsAppBar =
+    width / fontScale >=
+    MIN_ONE_ROW_WIDTH + (hasEarlierRevisions ? sizes.touchTarget : 0);
+  const sizeText = preview && (
+    <Text variant="detail" tone="muted">
+      {t('preview.pagesAndSize', {
+        count: preview.pageCount,
+        size: formatByteSize(preview.bytes.length),
+      })}
+    </Text>
+  );
 
   function applyOptions(changedOptions: ReportOptions): void {
     setIsSheetOpen(false);
@@ -83,14 +101,7 @@ export function PdfPreviewScreen({
       scrollable={false}
       actions={
         <>
-          {preview && (
-            <Text variant="detail" tone="muted" maxFontSizeMultiplier={1.2}>
-              {t('preview.pagesAndSize', {
-                count: preview.pageCount,
-                size: formatByteSize(preview.bytes.length),
-              })}
-            </Text>
-          )}
+          {fitsAppBar && sizeText}
           {hasEarlierRevisions && (
             <IconButton
               icon="time-outline"
@@ -110,6 +121,10 @@ export function PdfPreviewScreen({
           />
         </>
       }
+      header={
+        !fitsAppBar &&
+        sizeText && <View style={styles.sizeRow}>{sizeText}</View>
+      }
       footer={
         <PreviewFooter
           {...actions}
@@ -128,3 +143,7 @@ export function PdfPreviewScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  sizeRow: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+});
