@@ -171,6 +171,7 @@ for (const [timezoneId, utcOffset] of [
       await expect(getButton(page, 'Deadline: 19 Mar 2027')).toBeVisible();
       await expect(overdueBadge).toBeHidden();
       await page.clock.fastForward('01:00');
+      await page.clock.resume();
       await expect(overdueBadge).toBeVisible();
     });
   });
