@@ -55,20 +55,21 @@ export function filterRecords(
 export function createOverdueCounter(
   today: string,
 ): (records: StoredRow<FieldRecord>[]) => number {
-  let previousRecords: StoredRow<FieldRecord>[] = [];
-  let overdueCount = 0;
+  let counted = { records: [] as StoredRow<FieldRecord>[], overdueCount: 0 };
   const countRow = (row: StoredRow<FieldRecord> | undefined): number =>
     row && isReadable(row) && isOverdue(row, today) ? 1 : 0;
 
   return records => {
+    const previousRecords = counted.records;
     const rowCount = Math.max(records.length, previousRecords.length);
+    let { overdueCount } = counted;
     for (let index = 0; index < rowCount; index++) {
       if (records[index] !== previousRecords[index]) {
         overdueCount +=
           countRow(records[index]) - countRow(previousRecords[index]);
       }
     }
-    previousRecords = records;
+    counted = { records, overdueCount };
     return overdueCount;
   };
 }

@@ -11,9 +11,19 @@ import {
 
 export type StoredQueryMeta = { tables?: readonly TableName[] };
 
+/** Autosave updates one row many times, so its index is tried before a scan. */
+const lastUpdatedIndexes = new WeakMap<Entity[], number>();
+
+function findRowIndex(rows: Entity[], id: string): number {
+  const index = lastUpdatedIndexes.get(rows);
+  return index !== undefined && rows[index].id === id
+    ? index
+    : rows.findIndex(row => row.id === id);
+}
+
 /** Applies a change to a newest-first list. Applying it again has no effect. */
 function applyChange(rows: Entity[], change: RowChange): Entity[] {
-  const index = rows.findIndex(row => row.id === change.id);
+  const index = findRowIndex(rows, change.id);
   if (index === -1) {
     return change.kind === 'insert' ? [change.entity].concat(rows) : rows;
   }
@@ -22,6 +32,7 @@ function applyChange(rows: Entity[], change: RowChange): Entity[] {
     result.splice(index, 1);
   } else {
     result[index] = change.entity;
+    lastUpdatedIndexes.set(result, index);
   }
   return result;
 }
