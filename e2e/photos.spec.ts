@@ -108,6 +108,7 @@ test('moves between photos by button and by swipe', async ({ page }) => {
 test('pans a zoomed photo instead of leaving it', async ({ page }) => {
   await openViewer(page, 2);
   await getButton(page, 'Zoom in').click();
+  await getButton(page, 'Zoom out').waitFor();
   await expect
     .poll(() => readDisplayedColors(page, 'Annotated'))
     .toEqual(['red', 'green', 'blue', 'yellow']);

@@ -36,7 +36,7 @@ async function openRetakeCamera(page: Page, t: TFunction) {
   await openSampleRecord(page, t);
   await startFollowUp(page, t);
   await getButton(page, t('photos.earlier.retakeLabel', { number: 1 })).click();
-  await getButton(page, t('camera.shutter')).waitFor();
+  await page.getByRole('img', { name: t('camera.overlay') }).waitFor();
 }
 
 export const scenes: Scene[] = [

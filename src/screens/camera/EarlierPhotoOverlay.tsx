@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { RotatedImage } from '../../components/media/RotatedImage';
+import { Badge, Spinner } from '../../components/ui';
 import type { Photo } from '../../domain/photo';
 import { getRotatedSize, type Size } from '../../domain/photoGeometry';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
 import { REPORT_FORMATS } from '../../imaging/renditionFormats';
+import { mediaColors } from '../../theme';
 
 const OVERLAY_OPACITY = 0.45;
 
@@ -14,19 +18,46 @@ export function EarlierPhotoOverlay({
 }: {
   photo: Photo;
   size: Size;
-}): ReactElement | null {
-  const { data: uri } = usePhotoUri(photo, REPORT_FORMATS.standard);
+}): ReactElement {
+  const { t } = useTranslation();
+  const { data: uri, isError } = usePhotoUri(photo, REPORT_FORMATS.standard);
   const { width, height } = getRotatedSize(photo, photo.rotation);
   if (uri === undefined) {
-    return null;
+    return (
+      <View style={styles.layer}>
+        <View>
+          {isError ? (
+            <Badge tint="error" label={t('photos.unreadable')} />
+          ) : (
+            <Spinner size="large" color={mediaColors.text} />
+          )}
+        </View>
+      </View>
+    );
   }
   return (
-    <RotatedImage
-      uri={uri}
-      size={size}
-      // A landscape photo is retaken with the phone on its side.
-      rotation={width > height ? 90 : 0}
-      opacity={OVERLAY_OPACITY}
-    />
+    <View
+      accessible
+      role="img"
+      aria-label={t('camera.overlay')}
+      style={styles.layer}
+    >
+      <RotatedImage
+        uri={uri}
+        size={size}
+        // A landscape photo is retaken with the phone on its side.
+        rotation={width > height ? 90 : 0}
+        opacity={OVERLAY_OPACITY}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  layer: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+});
