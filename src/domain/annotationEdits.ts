@@ -32,7 +32,7 @@ function toFractions({ x, y }: Point, size: Size): [number, number] {
 }
 
 /** Points are never renumbered, so a deleted number leaves a gap. */
-export function getNextNumber(annotations: Annotation[]): number {
+function getNextNumber(annotations: Annotation[]): number {
   return Math.max(0, ...annotations.map(({ number }) => number ?? 0)) + 1;
 }
 

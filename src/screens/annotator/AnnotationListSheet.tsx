@@ -45,7 +45,7 @@ export function AnnotationListSheet({
         />
       )}
       {annotations.map(annotation => {
-        const { id, kind, color, number, text } = annotation;
+        const { id, kind, color, text } = annotation;
         const name = getName(annotation);
         return (
           <View key={id} style={styles.row}>
@@ -55,7 +55,6 @@ export function AnnotationListSheet({
               leading={
                 <ToolIcon
                   kind={kind}
-                  number={number}
                   color={kind === 'mask' ? undefined : color}
                 />
               }

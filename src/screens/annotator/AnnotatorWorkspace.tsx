@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { Banner } from '../../components/ui';
@@ -48,12 +48,13 @@ export function AnnotatorWorkspace({
   return (
     <>
       {isUnreadable && (
-        <Banner
-          variant="warning"
-          title={t('annotator.unreadable.title')}
-          message={t('annotator.unreadable.message')}
-          style={styles.banner}
-        />
+        <ScrollView style={styles.banner}>
+          <Banner
+            variant="warning"
+            title={t('annotator.unreadable.title')}
+            message={t('annotator.unreadable.message')}
+          />
+        </ScrollView>
       )}
       <View
         style={styles.stage}
@@ -90,7 +91,13 @@ export function AnnotatorWorkspace({
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: spacing.sm, marginBottom: spacing.sm },
+  // Large text must leave room for the photo.
+  banner: {
+    flexGrow: 0,
+    maxHeight: '22%',
+    marginHorizontal: spacing.sm,
+    marginBottom: spacing.sm,
+  },
   stage: { flex: 1, overflow: 'hidden' },
   controls: { gap: spacing.sm, paddingVertical: spacing.sm },
 });

@@ -4,11 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Pressable, Text } from '../../components/ui';
 import { ANNOTATION_KINDS } from '../../domain/annotation';
-import { getNextNumber } from '../../domain/annotationEdits';
-import {
-  getAnnotations,
-  type AnnotationStore,
-} from '../../store/annotationStore';
+import type { AnnotationStore } from '../../store/annotationStore';
 import { createThemedStyles, mediaColors, radius, spacing } from '../../theme';
 import { ToolIcon } from './ToolIcon';
 
@@ -17,9 +13,6 @@ export function ToolBar({ store }: { store: AnnotationStore }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const tool = useStore(store, state => state.tool);
-  const nextNumber = useStore(store, state =>
-    getNextNumber(getAnnotations(state)),
-  );
 
   return (
     <ScrollView
@@ -43,7 +36,7 @@ export function ToolBar({ store }: { store: AnnotationStore }): ReactElement {
             onPress={() => store.getState().selectTool(kind)}
             style={[styles.tool, kind === tool && styles.selectedTool]}
           >
-            <ToolIcon kind={kind} number={nextNumber} />
+            <ToolIcon kind={kind} />
             <Text
               variant="captionStrong"
               color={mediaColors.text}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon, Text, type IconName } from '../../components/ui';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { Icon, type IconName } from '../../components/ui';
 import type { AnnotationKind } from '../../domain/annotation';
-import { mediaColors, radius } from '../../theme';
+import { mediaColors } from '../../theme';
 
 const ICON_SIZE = 24;
 
@@ -17,35 +17,29 @@ const ICON_NAMES: Record<Exclude<AnnotationKind, 'number'>, IconName> = {
 interface ToolIconProps {
   kind: AnnotationKind;
   color?: string;
-  /** Shown inside the number tool's ring. */
-  number?: number | null;
 }
 
 export function ToolIcon({
   kind,
   color = mediaColors.text,
-  number,
 }: ToolIconProps): ReactElement {
   if (kind !== 'number') {
     return <Icon name={ICON_NAMES[kind]} size={ICON_SIZE} color={color} />;
   }
+  // Ionicons has no numbered disc.
   return (
-    <View aria-hidden style={[styles.ring, { borderColor: color }]}>
-      <Text variant="captionStrong" color={color} allowFontScaling={false}>
-        {number}
-      </Text>
-    </View>
+    <Svg
+      aria-hidden
+      width={ICON_SIZE}
+      height={ICON_SIZE}
+      fill="none"
+      stroke={color}
+      strokeWidth={1.6}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    >
+      <Circle cx={12} cy={12} r={10} />
+      <Path d="M9.8 9.4 12.6 7.5V16.5" />
+    </Svg>
   );
 }
-
-const styles = StyleSheet.create({
-  ring: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: ICON_SIZE,
-    height: ICON_SIZE,
-    paddingHorizontal: 2,
-    borderWidth: 1.5,
-    borderRadius: radius.full,
-  },
-});

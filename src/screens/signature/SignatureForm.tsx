@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import {
   Button,
   Field,
@@ -93,6 +93,15 @@ export function SignatureForm({
   return (
     <Screen
       title={t('signature.pad.title')}
+      actions={
+        <Button
+          variant="text"
+          size="small"
+          label={t('signature.pad.clear')}
+          disabled={strokesSvg === ''}
+          onPress={() => form.setValue('strokesSvg', '')}
+        />
+      }
       footer={
         <Button
           label={t('common.save')}
@@ -134,17 +143,6 @@ export function SignatureForm({
           }}
         />
       </Field>
-      <Button
-        variant="text"
-        size="small"
-        icon="refresh"
-        label={t('signature.pad.clear')}
-        disabled={strokesSvg === ''}
-        onPress={() => form.setValue('strokesSvg', '')}
-        style={styles.clearButton}
-      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ clearButton: { alignSelf: 'flex-end' } });
