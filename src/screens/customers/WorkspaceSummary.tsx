@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CUSTOMER_ICONS } from '../../components/customers/customerIcons';
 import { getCustomerSummary } from '../../components/customers/getCustomerSummary';
 import {
@@ -20,6 +20,8 @@ import type { WorkspaceProps } from './useWorkspace';
 
 /** The summary does not scroll, so large text must leave room for the lists. */
 const MAX_FONT_SCALE = 1.3;
+/** The window height, divided by the font scale, below which the tiles are omitted. */
+const MIN_HEIGHT_FOR_TILES = 400;
 
 interface CountTileProps {
   label: string;
@@ -65,6 +67,7 @@ export function WorkspaceSummary({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const today = useToday();
+  const { height, fontScale } = useWindowDimensions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const counts = useMemo(
     () => records.data && countOutstandingRecords(records.data, today),
@@ -101,23 +104,25 @@ export function WorkspaceSummary({
         </View>
         <Icon name="chevron-down" size={18} tone="muted" />
       </Pressable>
-      <View style={styles.tiles}>
-        <CountTile
-          label={t('customers.workspace.open')}
-          count={counts?.openCount}
-          accentColor={colors.primary}
-        />
-        <CountTile
-          label={t('home.overdue')}
-          count={counts?.overdueCount}
-          accentColor={colors.dangerText}
-        />
-        <CountTile
-          label={t('customers.workspace.tabs.equipment')}
-          count={equipment.data?.length}
-          accentColor={colors.borderStrong}
-        />
-      </View>
+      {height / fontScale >= MIN_HEIGHT_FOR_TILES && (
+        <View style={styles.tiles}>
+          <CountTile
+            label={t('customers.workspace.open')}
+            count={counts?.openCount}
+            accentColor={colors.primary}
+          />
+          <CountTile
+            label={t('home.overdue')}
+            count={counts?.overdueCount}
+            accentColor={colors.dangerText}
+          />
+          <CountTile
+            label={t('customers.workspace.tabs.equipment')}
+            count={equipment.data?.length}
+            accentColor={colors.borderStrong}
+          />
+        </View>
+      )}
       {isSheetOpen && (
         <CustomerDetailsSheet
           customer={customer}

@@ -88,14 +88,14 @@ export function HeaderPreview({ fields, logo }: EditableProfile): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   canvas: {
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.md,
+    padding: spacing.sm,
     borderRadius: radius.lg,
     backgroundColor: colors.canvas,
   },
   page: {
     gap: spacing.sm,
     padding: spacing.md,
+    borderRadius: radius.sm,
     backgroundColor: lightColors.background,
   },
   header: {
