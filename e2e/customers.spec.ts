@@ -69,7 +69,7 @@ test('an edit shows in the workspace', async ({ page }) => {
   await page.getByRole('radio', { name: 'Household' }).click();
   await getTextbox(page, 'Address').fill('12 Mill Lane\nTestville');
   await getButton(page, 'Save').click();
-  await expect(getButton(page, 'Customer details: Mill Lane')).toContainText(
+  await expect(getRow(page, 'Mill Lane')).toContainText(
     'Household · 12 Mill Lane, Testville',
   );
 });

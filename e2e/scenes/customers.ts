@@ -87,9 +87,7 @@ export const scenes: Scene[] = [
     controls: PRO_SAMPLES,
     async run(page, t) {
       await openWorkspace(page, t, CUSTOMER_NAME);
-      await page
-        .getByRole('button', { name: t('customers.workspace.details') })
-        .click();
+      await getRow(page, CUSTOMER_NAME).click();
       await getRow(page, '555 0142').waitFor();
     },
   },

@@ -77,10 +77,7 @@ export function WorkspaceSummary({
   return (
     <View style={styles.summary}>
       <Pressable
-        aria-label={t('common.labelWithValue', {
-          label: t('customers.workspace.details'),
-          value: customer.name,
-        })}
+        accessibilityHint={t('customers.workspace.details')}
         onPress={() => setIsSheetOpen(true)}
         style={styles.identity}
       >
