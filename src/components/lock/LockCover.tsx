@@ -16,7 +16,7 @@ export function LockCover(): ReactElement {
       direction={getTextDirection(useLanguage())}
       style={styles.cover}
     >
-      {isLocked ? <UnlockPrompt /> : <AppMark />}
+      {isLocked ? <UnlockPrompt /> : <AppMark size={120} />}
     </DirectionView>
   );
 }

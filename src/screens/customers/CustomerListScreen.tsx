@@ -100,8 +100,6 @@ export function CustomerListScreen(): ReactElement {
         {rows =>
           matches.length > 0 ? (
             <CardList
-              // FlashList throws when a deleted row reports a late layout.
-              key={rows.length}
               rows={matches}
               renderCard={renderCard}
               header={
