@@ -3,7 +3,10 @@ import type { Customer } from '../src/domain/customer';
 import type { Equipment } from '../src/domain/equipment';
 import type { MeasuredValue } from '../src/domain/measurement';
 import { createId } from '../src/encryption/primitives';
-import { writeBusinessProfile } from '../src/repositories/singletons';
+import {
+  isProActive,
+  writeBusinessProfile,
+} from '../src/repositories/singletons';
 import { tables } from '../src/repositories/tables';
 import { getTimestamp, type AppContext } from '../src/usecases/appContext';
 import { computeContentHash } from '../src/usecases/approval/contentHash';
@@ -149,9 +152,9 @@ async function addSampleRecord(
   }
 }
 
-/** Customers and branding are added only when the fake store owns Pro. */
+/** Customers and branding are added only with Pro. */
 export async function loadSampleData(context: AppContext): Promise<void> {
-  const isPro = (await context.services.billing.getEntitlement()).isActive;
+  const isPro = await isProActive(context.database.reader);
   const setupContext = backdateContext(context, 24 * 13);
   const customers: Customer[] = (isPro ? SAMPLE_CUSTOMERS : []).map(fields => ({
     ...createEntity(setupContext),

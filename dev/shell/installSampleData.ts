@@ -1,6 +1,7 @@
 import { LANGUAGES } from '../../src/domain/languages';
 import type { Services } from '../../src/services';
 import { closeAppContext, openAppContext } from '../../src/usecases/appContext';
+import { refreshEntitlement } from '../../src/usecases/billing/refreshEntitlement';
 import { updateSettings } from '../../src/usecases/settings/updateSettings';
 import { loadSampleData } from '../sampleData';
 
@@ -11,6 +12,8 @@ export async function installSampleData(services: Services): Promise<void> {
     firstRunCompleted: true,
     language: services.locale.findBestLanguage(LANGUAGES) ?? 'en',
   });
+  // As in the app, a store that does not answer changes nothing.
+  await refreshEntitlement(context).catch(() => undefined);
   await loadSampleData(context);
   await closeAppContext(context);
 }

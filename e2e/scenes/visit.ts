@@ -28,6 +28,7 @@ export const scenes: Scene[] = [
     name: 'mixed-customers',
     controls: { ...controls, purchase: 'owned' },
     async run(page, t) {
+      await page.getByRole('tab', { name: t('shell.tabs.records') }).click();
       await selectRecords(page, t);
       await page.getByRole('searchbox').fill('meter');
       await page.getByRole('checkbox', { name: /Annual meter/ }).click();

@@ -1,17 +1,12 @@
 import type { Language } from '../domain/languages';
-import type { english } from './english';
-
-export type Translations = typeof english;
+import type english from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: Translations };
+    resources: { translation: typeof english };
   }
 }
 
-/** A dynamic import, so that only the active language is evaluated. */
-export async function loadTranslations(
-  _language: Language,
-): Promise<Translations> {
-  return (await import('./english')).english;
+export async function loadTranslations(_language: Language): Promise<object> {
+  return (await import('./locales/en.json')).default;
 }
