@@ -1,6 +1,10 @@
 import { Linking } from 'react-native';
 import type { PermissionStatus as CameraPermissionStatus } from 'react-native-vision-camera';
-import type { PermissionStatus, Permissions } from '../permissions';
+import type {
+  PermissionName,
+  PermissionStatus,
+  Permissions,
+} from '../permissions';
 
 const STATUSES: Record<CameraPermissionStatus, PermissionStatus> = {
   authorized: 'granted',
@@ -9,18 +13,25 @@ const STATUSES: Record<CameraPermissionStatus, PermissionStatus> = {
   'not-determined': 'undetermined',
 };
 
+async function getStatus(name: PermissionName): Promise<PermissionStatus> {
+  const { VisionCamera } = await import('react-native-vision-camera');
+  return STATUSES[
+    name === 'camera'
+      ? VisionCamera.cameraPermissionStatus
+      : VisionCamera.microphonePermissionStatus
+  ];
+}
+
 /** The sound library never asks for the microphone on Android, so this does. */
 export const nativePermissions: Permissions = {
-  async getStatus(name) {
-    const { VisionCamera } = await import('react-native-vision-camera');
-    return STATUSES[
-      name === 'camera'
-        ? VisionCamera.cameraPermissionStatus
-        : VisionCamera.microphonePermissionStatus
-    ];
-  },
+  getStatus,
 
   async request(name) {
+    // Android pauses the activity for a request even when it shows no prompt,
+    // and AppState reports that pause as `background`.
+    if ((await getStatus(name)) === 'granted') {
+      return 'granted';
+    }
     const { VisionCamera } = await import('react-native-vision-camera');
     const isGranted = await (name === 'camera'
       ? VisionCamera.requestCameraPermission()
