@@ -73,7 +73,11 @@ export function DateField({
             Keyboard.dismiss();
             setIsPickerOpen(true);
           }}
-          style={[styles.button, canClear && styles.buttonBeforeClear]}
+          style={[
+            styles.button,
+            !isChip && styles.fullWidthButton,
+            canClear && styles.buttonBeforeClear,
+          ]}
         >
           <Icon
             name="calendar-outline"
@@ -132,7 +136,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceMuted,
   },
   button: {
-    flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
@@ -140,6 +143,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingStart: 14,
     paddingEnd: 14,
   },
+  // Yoga widens a content-sized parent to fit a growing child, unlike a browser.
+  fullWidthButton: { flexGrow: 1 },
   buttonBeforeClear: { paddingEnd: 0 },
   text: { flexShrink: 1 },
 }));
