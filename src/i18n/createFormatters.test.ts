@@ -22,6 +22,21 @@ test('uses the Gregorian calendar and Latin digits in every region', () => {
   );
 });
 
+test('uses Latin digits when Intl ignores the numbering system, as on iOS', () => {
+  const { DateTimeFormat } = Intl;
+  const constructorSpy = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation(
+      (locale, options) =>
+        new DateTimeFormat(String(locale).replace('-nu-latn', ''), options),
+    );
+
+  const text = createFormatters('ar', 'EG').formatCalendarDate('2027-01-25');
+  constructorSpy.mockRestore();
+
+  expect(text).toMatch(/25.*2027/);
+});
+
 test('ignores a malformed region', () => {
   expect(createFormatters('de', '').locale).toBe('de');
 });

@@ -33,6 +33,15 @@ const SHORT_DATE = { day: 'numeric', month: 'short' } as const;
 const DATE = { ...SHORT_DATE, year: 'numeric' } as const;
 const TIME = { hour: 'numeric', minute: '2-digit' } as const;
 
+const ARABIC_INDIC_ZERO = 0x0660;
+
+/** On iOS, Hermes drops the `nu` extension from a date format's locale. */
+function convertToLatinDigits(text: string): string {
+  return text.replace(/[\u0660-\u0669]/g, digit =>
+    String(digit.charCodeAt(0) - ARABIC_INDIC_ZERO),
+  );
+}
+
 /** Intl constructors are slow on Hermes, so each runs once, at first use. */
 function createDateFormatter(
   locale: string,
@@ -41,7 +50,7 @@ function createDateFormatter(
   let format: Intl.DateTimeFormat | undefined;
   return instant => {
     format ??= new Intl.DateTimeFormat(locale, options);
-    return format.format(new Date(instant));
+    return convertToLatinDigits(format.format(new Date(instant)));
   };
 }
 
