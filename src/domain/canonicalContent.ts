@@ -21,6 +21,13 @@ function describePhoto(photo: Photo | null): unknown {
   return photo && [photo.id, photo.rotation, photo.annotationsHash];
 }
 
+/** The earlier caption is printed too. An empty one adds no element. */
+function describePairedPhoto(photo: Photo | null): unknown {
+  return photo?.caption
+    ? [describePhoto(photo), photo.caption]
+    : describePhoto(photo);
+}
+
 function describeMeasurement(measurement: Measurement | null): unknown {
   if (measurement === null) {
     return null;
@@ -58,7 +65,7 @@ export function serializeRecord(
     detail.photos.map(photo => [
       describePhoto(photo),
       photo.caption,
-      describePhoto(findPairedPhoto(detail, photo)),
+      describePairedPhoto(findPairedPhoto(detail, photo)),
     ]),
     detail.audioNotes.map(({ id, durationSec, transcript }) => [
       id,
