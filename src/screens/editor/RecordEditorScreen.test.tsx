@@ -103,6 +103,16 @@ it('keeps the last valid title while the field is cleared', async () => {
   ]);
 });
 
+it('keeps the whole title when it is cleared one character at a time', async () => {
+  await addRecord(context, { title: 'Fan' });
+  await openEditor(/Fan/);
+  for (const text of ['Fa', 'F', '']) {
+    fireEvent.changeText(await findField('Title'), text);
+    await findText('Saved');
+  }
+  expect(await loadStoredRecords()).toMatchObject([{ title: 'Fan' }]);
+});
+
 it('shows that an approved record has changed', async () => {
   await markApproved(context, await addRecord(context));
   await openEditor(/Panel B inspection/);

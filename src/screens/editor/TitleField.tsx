@@ -4,7 +4,7 @@ import { TextField } from '../../components/ui';
 import { MAX_TITLE_LENGTH } from '../../domain/limits';
 import type { RecordTarget } from '../../domain/record';
 import { useAppContext } from '../../hooks/useAppContext';
-import { useAutosavedValue } from '../../hooks/useAutosave';
+import { useAutosavedTitle } from '../../hooks/useAutosavedTitle';
 import { updateRecord } from '../../usecases/records/updateRecord';
 
 interface TitleFieldProps {
@@ -20,16 +20,10 @@ export function TitleField({
   const { t } = useTranslation();
   const context = useAppContext();
   const [defaultTitle] = useState(target.seed?.title);
-  const [title, setTitle] = useAutosavedValue(
-    `${target.id}/title`,
-    storedTitle ?? '',
-    async text => {
-      if (text.trim() !== '') {
-        await updateRecord(context, target, { title: text.trim() });
-      }
-    },
+  const inputProps = useAutosavedTitle(target.id, storedTitle ?? '', title =>
+    updateRecord(context, target, { title }),
   );
-  const isCleared = storedTitle !== null && title.trim() === '';
+  const isCleared = storedTitle !== null && inputProps.value.trim() === '';
 
   return (
     <TextField
@@ -37,13 +31,11 @@ export function TitleField({
       label={t('editor.title')}
       hideLabel
       placeholder={t('editor.titlePlaceholder')}
-      value={title}
-      // The field is multiline only so that a long title wraps.
-      onChangeText={text => setTitle(text.replace(/[\r\n]+/g, ' '))}
+      {...inputProps}
       multiline
       submitBehavior="blurAndSubmit"
       returnKeyType="done"
-      selectTextOnFocus={title === defaultTitle}
+      selectTextOnFocus={inputProps.value === defaultTitle}
       maxLength={MAX_TITLE_LENGTH}
       error={isCleared ? t('editor.titleRequired') : null}
     />

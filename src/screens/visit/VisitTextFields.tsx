@@ -5,6 +5,7 @@ import { MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../../domain/limits';
 import type { VisitReport } from '../../domain/visitReport';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useAutosavedValue } from '../../hooks/useAutosave';
+import { useAutosavedTitle } from '../../hooks/useAutosavedTitle';
 import { updateVisitReport } from '../../usecases/visits/updateVisitReport';
 
 /** While the field is empty, the last title stays stored. */
@@ -15,14 +16,8 @@ export function VisitTitleField({
 }): ReactElement {
   const { t } = useTranslation();
   const context = useAppContext();
-  const [title, setTitle] = useAutosavedValue(
-    `${id}/title`,
-    storedTitle,
-    async text => {
-      if (text.trim() !== '') {
-        await updateVisitReport(context, id, { title: text.trim() });
-      }
-    },
+  const inputProps = useAutosavedTitle(id, storedTitle, title =>
+    updateVisitReport(context, id, { title }),
   );
   return (
     <TextField
@@ -30,14 +25,12 @@ export function VisitTitleField({
       label={t('editor.title')}
       hideLabel
       placeholder={t('editor.title')}
-      value={title}
-      // The field is multiline only so that a long title wraps.
-      onChangeText={text => setTitle(text.replace(/[\r\n]+/g, ' '))}
+      {...inputProps}
       multiline
       submitBehavior="blurAndSubmit"
       returnKeyType="done"
       maxLength={MAX_TITLE_LENGTH}
-      error={title.trim() === '' ? t('editor.titleRequired') : null}
+      error={inputProps.value.trim() === '' ? t('editor.titleRequired') : null}
     />
   );
 }
