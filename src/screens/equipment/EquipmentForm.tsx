@@ -4,6 +4,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import {
+  Banner,
   Button,
   OptionRow,
   Screen,
@@ -36,6 +37,8 @@ interface EquipmentFormProps {
   title: string;
   initialFields: EquipmentFields;
   canChooseCustomer: boolean;
+  /** True when a change of customer affects linked records. */
+  hasRecords?: boolean;
   onSave(fields: EquipmentFields): Promise<unknown>;
 }
 
@@ -44,6 +47,7 @@ export function EquipmentForm({
   title,
   initialFields,
   canChooseCustomer,
+  hasRecords = false,
   onSave,
 }: EquipmentFormProps): ReactElement {
   const { t } = useTranslation();
@@ -65,6 +69,10 @@ export function EquipmentForm({
     },
     onError: useShowError(),
   });
+
+  const hasNewCustomer =
+    form.values.customerId !== null &&
+    form.values.customerId !== initialFields.customerId;
 
   function submitForm(): void {
     const fields = form.validate();
@@ -102,6 +110,12 @@ export function EquipmentForm({
             onChange={customerId => form.setValue('customerId', customerId)}
           />
         </Section>
+      )}
+      {hasRecords && hasNewCustomer && (
+        <Banner
+          variant="warning"
+          message={t('customers.assign.equipmentHint')}
+        />
       )}
       {FIELD_NAMES.map((name, index) => (
         <TextField

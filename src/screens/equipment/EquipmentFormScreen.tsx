@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getEquipmentRecords } from '../../domain/recordFilter';
 import { useAppContext } from '../../hooks/useAppContext';
+import { useStoredList } from '../../hooks/useStoredQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { createEquipment } from '../../usecases/equipment/createEquipment';
 import { updateEquipment } from '../../usecases/equipment/updateEquipment';
@@ -18,6 +20,9 @@ export function EquipmentFormScreen({
     name = '',
     recordTarget,
   } = route.params;
+  const { data: records = [] } = useStoredList('records', {
+    enabled: equipmentId !== undefined,
+  });
 
   if (equipmentId !== undefined) {
     return (
@@ -27,6 +32,7 @@ export function EquipmentFormScreen({
             title={t('equipment.edit')}
             initialFields={equipment}
             canChooseCustomer
+            hasRecords={getEquipmentRecords(records, equipmentId).length > 0}
             onSave={fields => updateEquipment(context, equipmentId, fields)}
           />
         )}

@@ -74,6 +74,47 @@ describe('updateEquipment', () => {
       { name, serial: '22-10871' },
     ]);
   });
+
+  it('assigns its unassigned records to its new customer', async () => {
+    const { id: customerId } = await addCustomer(context);
+    const { id: equipmentId } = await addEquipment(context);
+    const { id } = await addRecord(context, { equipmentId });
+
+    await updateEquipment(context, equipmentId, { customerId });
+
+    expect(await getRecordFields(id)).toMatchObject({
+      customerId,
+      equipmentId,
+    });
+  });
+
+  it("unlinks the previous customer's records", async () => {
+    const { id: customerId } = await addCustomer(context);
+    const { id: equipmentId } = await addEquipment(context, { customerId });
+    const { id } = await addRecord(context, { customerId, equipmentId });
+
+    await updateEquipment(context, equipmentId, {
+      customerId: (await addCustomer(context)).id,
+    });
+
+    expect(await getRecordFields(id)).toMatchObject({
+      customerId,
+      equipmentId: null,
+    });
+  });
+
+  it('keeps its records linked when it loses its customer', async () => {
+    const { id: customerId } = await addCustomer(context);
+    const { id: equipmentId } = await addEquipment(context, { customerId });
+    const { id } = await addRecord(context, { customerId, equipmentId });
+
+    await updateEquipment(context, equipmentId, { customerId: null });
+
+    expect(await getRecordFields(id)).toMatchObject({
+      customerId,
+      equipmentId,
+    });
+  });
 });
 
 describe('linkEquipment', () => {
