@@ -9,6 +9,7 @@ import {
   findPreviousMeasurement,
   type RecordDetail,
 } from '../../../domain/recordDetail';
+import { isMeasurementBlank } from '../../../domain/reportRules';
 import { useAppContext } from '../../../hooks/useAppContext';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLanguage } from '../../../hooks/useLanguage';
@@ -43,7 +44,10 @@ export function MeasurementsSection({
   });
   const { measurements } = detail;
   const missingValueCount = measurements.filter(
-    ({ id, valueText }) => valueText.trim() === '' && id !== activeId,
+    measurement =>
+      measurement.valueText.trim() === '' &&
+      !isMeasurementBlank(measurement) &&
+      measurement.id !== activeId,
   ).length;
 
   function getPreviousText(measurement: Measurement): string | null {
