@@ -51,7 +51,9 @@ async function loadStoredRecords() {
 }
 
 it('renders only the edited field on a keystroke', async () => {
-  await openEditor();
+  // A new record's editor renders once more when its first query settles.
+  await addRecord(context);
+  await openEditor(/Panel B inspection/);
   const field = await findField('Finding');
   const renderCount = PhotosSection.mock.calls.length;
   fireEvent.changeText(field, 'L');
