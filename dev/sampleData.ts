@@ -24,6 +24,8 @@ import {
 import { createBreakerPanelPhoto } from './views/breakerPanel';
 
 const HOUR_MS = 3_600_000;
+/** Small, so that the samples load quickly. */
+const PHOTO_SIZE = { width: 900, height: 1200 };
 
 /** A context whose clock runs `ageInHours` behind. */
 function backdateContext(context: AppContext, ageInHours: number): AppContext {
@@ -97,12 +99,14 @@ async function addSampleRecord(
   await updateRecord(context, { id: recordId }, { status });
 
   for (const [index, { annotations }] of sample.photos.entries()) {
-    const bytes = await createBreakerPanelPhoto({
-      seed: sample.equipmentIndex + index,
-    });
+    const bytes = await createBreakerPanelPhoto(
+      {
+        seed: sample.equipmentIndex + index,
+      },
+      PHOTO_SIZE,
+    );
     const photo = await storePhoto(context, { id: recordId }, bytes, {
-      width: 1536,
-      height: 2048,
+      ...PHOTO_SIZE,
       source: 'camera',
       pairedPhotoId: null,
     });

@@ -119,3 +119,8 @@ html[data-font-scale='2'] :is([style*='Ionicons'], #system-bars) {
       0 24px 60px rgb(15 23 42 / 35%);
   }
 }
+
+/* A phone grows a multiline input with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -257,13 +257,12 @@ export function drawBreakerPanel(
   );
 }
 
-/** Resolves to a 1536 x 2048 JPEG. */
+/** Resolves to a JPEG. `size` is 3:4. */
 export async function createBreakerPanelPhoto(
   options: ShotOptions,
+  size = { width: 1536, height: 2048 },
 ): Promise<Uint8Array> {
-  const canvas = document.createElement('canvas');
-  canvas.width = 1536;
-  canvas.height = 2048;
+  const canvas = Object.assign(document.createElement('canvas'), size);
   drawBreakerPanel(canvas, options);
   // `toBlob` waits for idle time, which would delay the shutter.
   const [, base64] = canvas.toDataURL('image/jpeg', 0.9).split(',');

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Scene } from '../support';
 import { openSampleRecord } from '../support/drawing';
 import { getButton } from '../support/editor';
+import { getTab, PRO_SAMPLES } from '../support/pro';
 import {
   approveReport,
   chooseReportOption,
@@ -68,7 +69,22 @@ export const scenes: Scene[] = [
         .waitFor({ timeout: RENDER_TIMEOUT_MS });
     },
   },
-  { name: 'preview', controls, run: openPreview },
+  { name: 'preview', controls, showsReport: true, run: openPreview },
+  {
+    name: 'branded-visit',
+    controls: PRO_SAMPLES,
+    showsReport: true,
+    async run(page, t) {
+      await getTab(page, t('shell.tabs.records')).click();
+      await getButton(page, t('visit.selection.start')).click();
+      for (const name of [/Panel B inspection/, /Compressor pressure/]) {
+        await page.getByRole('checkbox', { name }).click();
+      }
+      await getButton(page, t('visit.selection.create')).click();
+      await getButton(page, t('editor.previewPdf')).click();
+      await waitForDraft(page, t);
+    },
+  },
   {
     name: 'options',
     controls,

@@ -13,6 +13,8 @@ export interface Scene {
   controls?: Controls;
   /** By default `run` starts on the first tab, after first run. */
   startsAtFirstRun?: boolean;
+  /** The screenshots include every page of the PDF that is on screen. */
+  showsReport?: boolean;
   /** Navigates to the state. `t` translates into the app's language. */
   run(page: Page, t: TFunction): Promise<void>;
 }
@@ -37,11 +39,16 @@ export function loadScenes(): Scene[] {
   });
 }
 
-/** Waits for PDF pages, and until the DOM stops changing or never will. */
+/** Waits for PDF pages and thumbnails, and until the DOM stops changing or never will. */
 async function waitUntilSettled(page: Page): Promise<void> {
   await page.waitForFunction(
     () => !document.querySelector('.pdf-viewer:empty, .pdf-page:empty'),
   );
+  await page
+    .getByTestId('loading-thumbnail')
+    .filter({ visible: true })
+    .first()
+    .waitFor({ state: 'hidden' });
   await page.evaluate(
     ([quietPeriodMs, timeoutMs]) =>
       new Promise(resolve => {

@@ -24,7 +24,10 @@ export function PhotoThumbnail({
   const { data: uri, isError } = usePhotoUri(photo, THUMBNAIL_FORMAT);
   const iconSize = Math.min(28, size / 2);
   return (
-    <View style={[styles.frame, { width: size, height: size, borderRadius }]}>
+    <View
+      testID={uri === undefined && !isError ? 'loading-thumbnail' : undefined}
+      style={[styles.frame, { width: size, height: size, borderRadius }]}
+    >
       {uri !== undefined && (
         <Image
           aria-hidden

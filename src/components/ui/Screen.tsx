@@ -6,8 +6,11 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, spacing } from '../../theme';
+import { createThemedStyles, sizes, spacing } from '../../theme';
 import { AppBar, type AppBarProps } from './AppBar';
+
+/** Keeps the two rows of chips below a focused field above the keyboard. */
+const CARET_CLEARANCE = 2 * sizes.touchTarget + spacing.xxl;
 
 export type ScreenScrollView = KeyboardAwareScrollViewRef;
 
@@ -49,7 +52,9 @@ export function Screen({
       {scrollable ? (
         <KeyboardAwareScrollView
           ref={scrollViewRef}
-          bottomOffset={(footer ? footerHeight - bottomInset : 0) + spacing.xxl}
+          bottomOffset={
+            (footer ? footerHeight - bottomInset : 0) + CARET_CLEARANCE
+          }
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={[

@@ -176,7 +176,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
     paddingHorizontal: 0,
   },
-  // Phones grow a multiline input by themselves; a browser needs `fieldSizing`.
-  multiline: { textAlignVertical: 'top', fieldSizing: 'content' },
+  multiline: { textAlignVertical: 'top' },
   paragraph: { lineHeight: typography.body.lineHeight },
 }));
