@@ -7,6 +7,7 @@ import type { Signature } from '../../domain/signature';
 import type { SubjectDetail } from '../../domain/visitDetail';
 import { useAppContext } from '../../hooks/useAppContext';
 import { deleteSignature } from '../../usecases/signatures/deleteSignature';
+import { UnreadableItems } from '../records/UnreadableItems';
 import { Button, Section, useConfirm, useShowError } from '../ui';
 import { SignatureCard } from './SignatureCard';
 import { useSignedContentHash } from './useSignedContentHash';
@@ -77,6 +78,7 @@ export function SignaturesSection({
           onDelete={() => confirmDeletion(signature)}
         />
       ))}
+      {detail && <UnreadableItems detail={detail} tableName="signatures" />}
       <Button
         variant="secondary"
         size="medium"

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { COUNT_LIMITS } from '../../domain/limits';
@@ -35,6 +35,8 @@ export function SelectionBar({
   const context = useAppContext();
   const today = useToday();
   const { photoCount, error } = useVisitRecords(selectedIds);
+  // A second tap can arrive before the render that disables the button.
+  const isCreatingRef = useRef(false);
   const creation = useMutation({
     mutationFn: () =>
       createVisitReport(
@@ -47,7 +49,17 @@ export function SelectionBar({
       navigation.navigate('VisitReportEditor', { visitReportId });
     },
     onError: useShowError(),
+    onSettled() {
+      isCreatingRef.current = false;
+    },
   });
+
+  function startCreation(): void {
+    if (!isCreatingRef.current) {
+      isCreatingRef.current = true;
+      creation.mutate();
+    }
+  }
 
   return (
     <ScrollView
@@ -93,7 +105,7 @@ export function SelectionBar({
         label={t('visit.selection.create')}
         disabled={selectedIds.length === 0 || error !== null}
         loading={creation.isPending}
-        onPress={() => creation.mutate()}
+        onPress={startCreation}
       />
     </ScrollView>
   );

@@ -97,7 +97,7 @@ export function CustomerListScreen(): ReactElement {
       }
     >
       <QueryBoundary query={list}>
-        {rows =>
+        {() =>
           matches.length > 0 ? (
             <CardList
               rows={matches}
