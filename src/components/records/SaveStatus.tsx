@@ -13,13 +13,11 @@ const APPEARANCES = {
 
 interface SaveStatusProps {
   /** False for a new record that has no input yet. */
-  isStored?: boolean;
+  isStored: boolean;
 }
 
 /** Saving, Saved or Not saved, for an editor's app bar. */
-export function SaveStatus({
-  isStored = true,
-}: SaveStatusProps): ReactElement | null {
+export function SaveStatus({ isStored }: SaveStatusProps): ReactElement | null {
   const { t } = useTranslation();
   const status = useAutosave(state =>
     state.status === 'idle' ? 'saved' : state.status,

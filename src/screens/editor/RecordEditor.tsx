@@ -1,21 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
 import { PhotosSection } from '../../components/media/PhotosSection';
-import { AutosaveGuard } from '../../components/records/AutosaveGuard';
-import { SaveStatus } from '../../components/records/SaveStatus';
+import { ApprovalBanner } from '../../components/records/ApprovalBanner';
+import { EditorLayout } from '../../components/records/EditorLayout';
+import { TitleField } from '../../components/records/TitleField';
 import { SignaturesSection } from '../../components/signatures/SignaturesSection';
-import { Button, Screen, useShowError } from '../../components/ui';
 import { VoiceNotesSection } from '../../components/voice/VoiceNotesSection';
 import type { RecordTarget } from '../../domain/record';
 import type { RecordDetail } from '../../domain/recordDetail';
 import type { ReportSubject } from '../../domain/report';
 import { useOpenStorage } from '../../hooks/useAppContext';
-import { spacing } from '../../theme';
 import { ensureRecordStored } from '../../usecases/records/ensureRecordStored';
+import { updateRecord } from '../../usecases/records/updateRecord';
 import { ActionsSection } from './actions/ActionsSection';
-import { ApprovalBanner } from './ApprovalBanner';
 import { DeadlineSection } from './DeadlineSection';
 import { FindingSection } from './FindingSection';
 import { LinkedRecordsSection } from './LinkedRecordsSection';
@@ -23,7 +20,6 @@ import { MeasurementsSection } from './measurements/MeasurementsSection';
 import { RecordChips } from './RecordChips';
 import { RecordMenu } from './RecordMenu';
 import { SeveritySection } from './SeveritySection';
-import { TitleField } from './TitleField';
 
 interface RecordEditorProps {
   target: RecordTarget;
@@ -39,9 +35,7 @@ export function RecordEditor({
   isStored,
 }: RecordEditorProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { context, autosave } = useOpenStorage();
-  const showError = useShowError();
   const { record } = detail;
   const storedDetail = isStored ? detail : null;
   const subject: ReportSubject = { kind: 'record', id: target.id };
@@ -51,34 +45,20 @@ export function RecordEditor({
     await ensureRecordStored(context, target);
   }
 
-  async function openPreview(): Promise<void> {
-    Keyboard.dismiss();
-    await prepareSubject();
-    navigation.navigate('PdfPreview', { subject });
-  }
-
   return (
-    <Screen
+    <EditorLayout
       title={t('editor.screenTitle')}
-      actions={
-        <>
-          <SaveStatus isStored={isStored} />
-          <RecordMenu detail={detail} disabled={!isStored} />
-        </>
-      }
-      header={<AutosaveGuard subjectId={target.id} />}
-      contentStyle={styles.content}
-      footer={
-        <Button
-          label={t('editor.previewPdf')}
-          icon="document-text-outline"
-          onPress={() => openPreview().catch(showError)}
-        />
-      }
+      subject={subject}
+      isStored={isStored}
+      menu={<RecordMenu detail={detail} disabled={!isStored} />}
+      prepareSubject={prepareSubject}
     >
       <TitleField
-        target={target}
+        subjectId={target.id}
         storedTitle={isStored ? record.title : null}
+        defaultTitle={target.seed?.title}
+        placeholder={t('editor.titlePlaceholder')}
+        onSave={title => updateRecord(context, target, { title })}
       />
       <RecordChips target={target} record={record} />
       <ApprovalBanner approval={record} />
@@ -99,8 +79,6 @@ export function RecordEditor({
         detail={storedDetail}
         prepareSubject={prepareSubject}
       />
-    </Screen>
+    </EditorLayout>
   );
 }
-
-const styles = StyleSheet.create({ content: { paddingTop: spacing.sm } });

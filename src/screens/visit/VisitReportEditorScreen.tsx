@@ -1,29 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
-import { AutosaveGuard } from '../../components/records/AutosaveGuard';
-import { SaveStatus } from '../../components/records/SaveStatus';
+import { ApprovalBanner } from '../../components/records/ApprovalBanner';
+import { EditorLayout } from '../../components/records/EditorLayout';
+import { TitleField } from '../../components/records/TitleField';
 import { SignaturesSection } from '../../components/signatures/SignaturesSection';
-import {
-  Button,
-  QueryBoundary,
-  Screen,
-  Section,
-  useShowError,
-} from '../../components/ui';
+import { QueryBoundary, Screen, Section } from '../../components/ui';
 import type { ReportSubject } from '../../domain/report';
 import type { VisitDetail, VisitParts } from '../../domain/visitDetail';
+import { useAppContext } from '../../hooks/useAppContext';
 import { useAutosave } from '../../hooks/useAutosave';
 import { useStoredQuery } from '../../hooks/useStoredQuery';
 import { useVisitRecords } from '../../hooks/useVisitRecords';
 import type { ScreenProps } from '../../navigation/routes';
-import { spacing } from '../../theme';
 import { loadVisitParts } from '../../usecases/visits/loadVisitParts';
-import { ApprovalBanner } from '../editor/ApprovalBanner';
+import { updateVisitReport } from '../../usecases/visits/updateVisitReport';
 import { VisitMenu } from './VisitMenu';
+import { VisitNoteField } from './VisitNoteField';
 import { VisitRecordsSection } from './VisitRecordsSection';
-import { VisitNoteField, VisitTitleField } from './VisitTextFields';
 
 export function VisitReportEditorScreen({
   route,
@@ -49,8 +42,7 @@ export function VisitReportEditorScreen({
 
 function VisitReportEditor({ parts }: { parts: VisitParts }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const showError = useShowError();
+  const context = useAppContext();
   const flushAutosave = useAutosave(state => state.flush);
   const { visitReport, entries } = parts;
   const visitRecords = useVisitRecords(entries.map(entry => entry.recordId));
@@ -62,32 +54,19 @@ function VisitReportEditor({ parts }: { parts: VisitParts }): ReactElement {
     records: visitRecords.records,
   };
 
-  async function openPreview(): Promise<void> {
-    Keyboard.dismiss();
-    await flushAutosave();
-    navigation.navigate('PdfPreview', { subject });
-  }
-
   return (
-    <Screen
+    <EditorLayout
       title={t('visit.editor.title')}
-      actions={
-        <>
-          <SaveStatus />
-          <VisitMenu visitReport={visitReport} />
-        </>
-      }
-      header={<AutosaveGuard subjectId={visitReport.id} />}
-      contentStyle={styles.content}
-      footer={
-        <Button
-          label={t('editor.previewPdf')}
-          icon="document-text-outline"
-          onPress={() => openPreview().catch(showError)}
-        />
-      }
+      subject={subject}
+      menu={<VisitMenu visitReport={visitReport} />}
+      prepareSubject={flushAutosave}
     >
-      <VisitTitleField visitReport={visitReport} />
+      <TitleField
+        subjectId={visitReport.id}
+        storedTitle={visitReport.title}
+        placeholder={t('editor.title')}
+        onSave={title => updateVisitReport(context, visitReport.id, { title })}
+      />
       <ApprovalBanner approval={visitReport} />
       <Section title={t('visit.editor.details')}>
         <VisitNoteField visitReport={visitReport} name="scope" />
@@ -99,8 +78,6 @@ function VisitReportEditor({ parts }: { parts: VisitParts }): ReactElement {
         detail={visitRecords.isLoading ? null : detail}
         prepareSubject={flushAutosave}
       />
-    </Screen>
+    </EditorLayout>
   );
 }
-
-const styles = StyleSheet.create({ content: { paddingTop: spacing.sm } });

@@ -1,39 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/ui';
-import { MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../../domain/limits';
+import { MAX_TEXT_LENGTH } from '../../domain/limits';
 import type { VisitReport } from '../../domain/visitReport';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useAutosavedValue } from '../../hooks/useAutosave';
-import { useAutosavedTitle } from '../../hooks/useAutosavedTitle';
 import { updateVisitReport } from '../../usecases/visits/updateVisitReport';
-
-/** While the field is empty, the last title stays stored. */
-export function VisitTitleField({
-  visitReport: { id, title: storedTitle },
-}: {
-  visitReport: VisitReport;
-}): ReactElement {
-  const { t } = useTranslation();
-  const context = useAppContext();
-  const inputProps = useAutosavedTitle(id, storedTitle, title =>
-    updateVisitReport(context, id, { title }),
-  );
-  return (
-    <TextField
-      variant="title"
-      label={t('editor.title')}
-      hideLabel
-      placeholder={t('editor.title')}
-      {...inputProps}
-      multiline
-      submitBehavior="blurAndSubmit"
-      returnKeyType="done"
-      maxLength={MAX_TITLE_LENGTH}
-      error={inputProps.value.trim() === '' ? t('editor.titleRequired') : null}
-    />
-  );
-}
 
 export function VisitNoteField({
   visitReport,

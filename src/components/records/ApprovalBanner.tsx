@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/ui';
 import type { Approval } from '../../domain/report';
 import { useFormatters } from '../../hooks/useFormatters';
+import { Banner } from '../ui';
 
 export function ApprovalBanner({
   approval: { approvedAt, approvalStale },

@@ -1,28 +1,31 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '../../components/ui';
 import { MAX_TITLE_LENGTH } from '../../domain/limits';
-import type { RecordTarget } from '../../domain/record';
-import { useAppContext } from '../../hooks/useAppContext';
 import { useAutosavedTitle } from '../../hooks/useAutosavedTitle';
-import { updateRecord } from '../../usecases/records/updateRecord';
+import { TextField } from '../ui';
 
 interface TitleFieldProps {
-  target: RecordTarget;
-  /** Null while the record is not stored. */
+  /** The id of the record or visit report. */
+  subjectId: string;
+  /** Null while the subject is not stored. */
   storedTitle: string | null;
+  /** A generated title, which focus selects so that typing replaces it. */
+  defaultTitle?: string;
+  placeholder: string;
+  onSave(title: string): Promise<unknown>;
 }
 
+/** While the field is empty, the last title stays stored. */
 export function TitleField({
-  target,
+  subjectId,
   storedTitle,
+  defaultTitle,
+  placeholder,
+  onSave,
 }: TitleFieldProps): ReactElement {
   const { t } = useTranslation();
-  const context = useAppContext();
-  const [defaultTitle] = useState(target.seed?.title);
-  const inputProps = useAutosavedTitle(target.id, storedTitle ?? '', title =>
-    updateRecord(context, target, { title }),
-  );
+  const [initialDefaultTitle] = useState(defaultTitle);
+  const inputProps = useAutosavedTitle(subjectId, storedTitle ?? '', onSave);
   const isCleared = storedTitle !== null && inputProps.value.trim() === '';
 
   return (
@@ -30,12 +33,12 @@ export function TitleField({
       variant="title"
       label={t('editor.title')}
       hideLabel
-      placeholder={t('editor.titlePlaceholder')}
+      placeholder={placeholder}
       {...inputProps}
       multiline
       submitBehavior="blurAndSubmit"
       returnKeyType="done"
-      selectTextOnFocus={inputProps.value === defaultTitle}
+      selectTextOnFocus={inputProps.value === initialDefaultTitle}
       maxLength={MAX_TITLE_LENGTH}
       error={isCleared ? t('editor.titleRequired') : null}
     />
