@@ -33,6 +33,7 @@ export function SaveStatus({ isStored }: SaveStatusProps): ReactElement | null {
         variant="detail"
         tone={status === 'failed' ? 'danger' : 'muted'}
         maxFontSizeMultiplier={1.3}
+        style={styles.label}
       >
         {t(key)}
       </Text>
@@ -47,4 +48,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
+  label: { flexShrink: 1 },
 });

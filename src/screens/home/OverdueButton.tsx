@@ -24,7 +24,12 @@ export function OverdueButton({
   return (
     <Pressable aria-label={label} onPress={onPress} style={styles.button}>
       <Icon name="time" size={16} tone="danger" />
-      <Text variant="detailStrong" tone="danger" maxFontSizeMultiplier={1.5}>
+      <Text
+        variant="detailStrong"
+        tone="danger"
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {width / fontScale >= MIN_WIDTH_FOR_WORDS
           ? label
           : formatInteger(overdueCount)}
@@ -41,4 +46,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
+  label: { flexShrink: 1 },
 });

@@ -109,7 +109,11 @@ export function RecordingView({
       <View style={styles.display}>
         <View style={styles.status}>
           {isRecording && <Icon name="ellipse" size={12} tone="danger" />}
-          <Text variant="bodyStrong" tone={isRecording ? 'danger' : 'muted'}>
+          <Text
+            variant="bodyStrong"
+            tone={isRecording ? 'danger' : 'muted'}
+            style={styles.statusLabel}
+          >
             {t(`voice.status.${status}`)}
           </Text>
         </View>
@@ -137,6 +141,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
+  statusLabel: { flexShrink: 1 },
   time: {
     fontSize: 64,
     lineHeight: 76,
