@@ -6,7 +6,7 @@ import {
   importPhotos,
   type ImportResult,
 } from '../../usecases/photos/importPhotos';
-import { isStorageLow } from '../../usecases/photos/isStorageLow';
+import { isStorageLow } from '../../usecases/storage/isStorageLow';
 import { useConfirm, useShowError } from '../ui';
 import { useLowStorageText } from './useLowStorageText';
 

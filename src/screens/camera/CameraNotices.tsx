@@ -7,7 +7,7 @@ import { createLimitError } from '../../domain/limits';
 import { useStoredQuery } from '../../hooks/useStoredQuery';
 import { getErrorMessage } from '../../i18n';
 import { spacing } from '../../theme';
-import { isStorageLow } from '../../usecases/photos/isStorageLow';
+import { isStorageLow } from '../../usecases/storage/isStorageLow';
 import type { Capture } from './useCapture';
 
 interface CameraNoticesProps {

@@ -19,7 +19,7 @@ import {
   type RecordingSession,
   type RecordingState,
 } from '../../usecases/audio/RecordingSession';
-import { isStorageLow } from '../../usecases/photos/isStorageLow';
+import { isStorageLow } from '../../usecases/storage/isStorageLow';
 import { LevelMeter } from './LevelMeter';
 
 interface RecordingViewProps {

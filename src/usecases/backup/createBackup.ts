@@ -13,8 +13,8 @@ import {
   type TemporaryFile,
 } from '../../storage/plaintextFiles';
 import { getTimestamp, type AppContext } from '../appContext';
+import { requireFreeStorage } from '../storage/requireFreeStorage';
 import { describeDamagedFile } from './describeDamagedFile';
-import { requireFreeStorage } from './requireFreeStorage';
 import { runExclusively } from './runExclusively';
 
 /** The share of the progress bar that writing takes; verifying is the rest. */

@@ -8,9 +8,9 @@ import { readSettings, writeSettings } from '../../repositories/singletons';
 import { tables } from '../../repositories/tables';
 import type { Services } from '../../services';
 import type { AppContext } from '../appContext';
+import { requireFreeStorage } from '../storage/requireFreeStorage';
 import type { OpenBackup } from './openBackup';
 import { replaceStorage } from './replaceStorage';
-import { requireFreeStorage } from './requireFreeStorage';
 
 /** Reports numbered after the backup may be with customers already. */
 async function keepHigherCounters(

@@ -5,6 +5,7 @@ import { REPORT_FORMATS } from '../../imaging/renditionFormats';
 import { writeTemporaryFile } from '../../storage/plaintextFiles';
 import type { AppContext } from '../appContext';
 import { requireCurrentApproval } from '../approval/requireCurrentApproval';
+import { shareTemporaryFile } from '../storage/shareTemporaryFile';
 import type { PhotoReference } from './editPhoto';
 
 /** Shares flattened pixels only: masks are opaque, and no metadata remains. */
@@ -26,14 +27,5 @@ export async function sharePhoto(
     'jpg',
   );
   const file = await writeTemporaryFile(services, fileName, bytes);
-  try {
-    // The receiver may read the file later, so it stays until the next startup.
-    await services.shareSheet.shareFile({
-      path: file.path,
-      mimeType: 'image/jpeg',
-    });
-  } catch (error) {
-    await file.release();
-    throw error;
-  }
+  await shareTemporaryFile(services, file, 'image/jpeg');
 }

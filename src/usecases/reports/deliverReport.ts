@@ -8,6 +8,7 @@ import {
 } from '../../storage/plaintextFiles';
 import type { AppContext } from '../appContext';
 import { requireCurrentApproval } from '../approval/requireCurrentApproval';
+import { shareTemporaryFile } from '../storage/shareTemporaryFile';
 
 const PDF_MIME_TYPE = 'application/pdf';
 
@@ -42,19 +43,10 @@ export async function exportReport(
   }
 }
 
-/** The receiver may read the file later, so it stays until the next startup. */
 export async function shareReport(
   context: AppContext,
   subject: ReportSubject,
 ): Promise<void> {
-  const { path, release } = await writeApprovedFile(context, subject);
-  try {
-    await context.services.shareSheet.shareFile({
-      path,
-      mimeType: PDF_MIME_TYPE,
-    });
-  } catch (error) {
-    await release();
-    throw error;
-  }
+  const file = await writeApprovedFile(context, subject);
+  await shareTemporaryFile(context.services, file, PDF_MIME_TYPE);
 }

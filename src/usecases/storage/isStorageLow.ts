@@ -1,7 +1,7 @@
 import { LOW_STORAGE_BYTE_COUNT } from '../../domain/limits';
 import type { AppContext } from '../appContext';
 
-/** An unknown amount of free space must not keep users from taking photos. */
+/** False when the free space is unknown, so that capture is not blocked. */
 export async function isStorageLow({ services }: AppContext): Promise<boolean> {
   const freeByteCount = await services.storageInfo
     .getFreeByteCount()
