@@ -33,3 +33,13 @@ export function getSeriesKey({
   // A unit keeps its case: mΩ and MΩ differ. NFKC merges the two µ and Ω forms.
   return `${label.trim().toLowerCase()}\n${unit.trim()}`.normalize('NFKC');
 }
+
+/** "> 0.50", with the typed precision and without the unit. */
+export function formatMeasuredValue(
+  { comparator, number, fractionDigitCount }: MeasuredValue,
+  formatDecimal: (value: number, fractionDigitCount: number) => string,
+  comparatorSeparator = ' ',
+): string {
+  const digits = formatDecimal(number, fractionDigitCount);
+  return comparator ? comparator + comparatorSeparator + digits : digits;
+}

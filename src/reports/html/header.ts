@@ -1,3 +1,4 @@
+import { formatAddressLine } from '../../domain/address';
 import type { ReportContent, ReportImage } from '../reportContent';
 import { renderImage, type RenderContext } from './blocks';
 import { joinParts, markup, renderText, type Markup } from './markup';
@@ -36,7 +37,7 @@ export function renderHeader(
         <div class="name">${renderText(company.companyName)}</div>
         <div class="small">${joinParts(
           [
-            company.address.trim().replace(/,?\s*\n\s*/g, ', '),
+            formatAddressLine(company.address),
             company.phone,
             company.email,
           ].map(renderText),

@@ -1,4 +1,7 @@
-import type { MeasuredValue } from '../../domain/measurement';
+import {
+  formatMeasuredValue,
+  type MeasuredValue,
+} from '../../domain/measurement';
 import type { FieldRecord } from '../../domain/record';
 import type { RecordContent } from '../reportContent';
 import {
@@ -38,11 +41,11 @@ export function renderSummaryStrip(
 /** Always left to right, so that a comparator or a minus sign is not mirrored. */
 function renderValue(
   { formatters }: RenderContext,
-  { comparator, number, fractionDigitCount }: MeasuredValue,
+  value: MeasuredValue,
   unit: string,
 ): Markup {
-  const digits = formatters.formatDecimal(number, fractionDigitCount);
-  return markup`<bdi dir="ltr"><b>${comparator && `${comparator} `}${digits}</b> ${unit.trim()}</bdi>`;
+  const text = formatMeasuredValue(value, formatters.formatDecimal);
+  return markup`<bdi dir="ltr"><b>${text}</b> ${unit.trim()}</bdi>`;
 }
 
 function renderMeasurements(

@@ -10,7 +10,10 @@ import {
   Section,
   Text,
 } from '../../components/ui';
-import type { MeasuredValue } from '../../domain/measurement';
+import {
+  formatMeasuredValue,
+  type MeasuredValue,
+} from '../../domain/measurement';
 import type { MeasurementSeries } from '../../domain/measurementSeries';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles, spacing } from '../../theme';
@@ -36,9 +39,7 @@ export function MeasurementSeriesCard({
   const hasBounds = readings.some(({ value }) => value.comparator !== null);
 
   function formatValue(value: MeasuredValue): string {
-    const digits = formatDecimal(value.number, value.fractionDigitCount);
-    const prefix = value.comparator ? `${value.comparator} ` : '';
-    return `${LEFT_TO_RIGHT_MARK}${prefix}${digits} ${unit}`;
+    return `${LEFT_TO_RIGHT_MARK}${formatMeasuredValue(value, formatDecimal)} ${unit}`;
   }
 
   return (

@@ -2,7 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnreadableItems } from '../../../components/records/UnreadableItems';
 import { Button, Section, Text, useShowError } from '../../../components/ui';
-import type { Measurement } from '../../../domain/measurement';
+import {
+  formatMeasuredValue,
+  type Measurement,
+} from '../../../domain/measurement';
 import type { MeasurementSuggestion } from '../../../domain/measurementSuggestions';
 import type { RecordTarget } from '../../../domain/record';
 import {
@@ -55,10 +58,9 @@ export function MeasurementsSection({
     if (!previous?.value) {
       return null;
     }
-    const { comparator, number, fractionDigitCount } = previous.value;
-    const digits = formatDecimal(number, fractionDigitCount);
+    const text = formatMeasuredValue(previous.value, formatDecimal, '');
     // The isolate keeps a right-to-left sentence from mirroring the comparator.
-    return `\u2066${comparator ?? ''}${digits} ${previous.unit.trim()}\u2069`;
+    return `\u2066${text} ${previous.unit.trim()}\u2069`;
   }
 
   return (
