@@ -1,12 +1,11 @@
 import fc from 'fast-check';
 import {
-  FITTED_VIEWPORT,
-  MAX_ZOOM,
   toPhotoPoint,
   toScreenPoint,
   transformViewport,
   type CanvasLayout,
 } from './annotationViewport';
+import { FITTED_VIEWPORT, MAX_ZOOM } from './viewport';
 
 const layout: CanvasLayout = {
   canvasSize: { width: 300, height: 400 },

@@ -1,20 +1,12 @@
-import { clamp, getDistance, type Point } from './annotationGeometry';
+import { getDistance, type Point } from './annotationGeometry';
 import type { Rotation } from './photo';
 import type { Size } from './photoGeometry';
+import { zoomViewport, type Viewport } from './viewport';
 
 // These run on the UI thread. A worklet can call only those declared above it.
 
-export const MAX_ZOOM = 8;
-
 /** How far a zoomed photo's edge can be pulled in from the screen's edge, in dp. */
 const EDGE_MARGIN = 48;
-
-/** `x` and `y` are the offset of the photo's center from the canvas's, in dp. */
-export interface Viewport extends Point {
-  zoom: number;
-}
-
-export const FITTED_VIEWPORT: Viewport = { zoom: 1, x: 0, y: 0 };
 
 export interface CanvasLayout {
   canvasSize: Size;
@@ -92,22 +84,18 @@ export function transformViewport(
   { from, to, factor }: { from: Point; to: Point; factor: number },
 ): Viewport {
   'worklet';
-  const zoom = clamp(viewport.zoom * factor, 1, MAX_ZOOM);
-  const anchor = toPhotoPoint(from, layout, viewport);
-  const centered = toScreenPoint(anchor, layout, { zoom, x: 0, y: 0 });
-
-  const scale = getScreenScale(layout, zoom);
+  const scale = getScreenScale(layout, 1);
   const { width, height } = getDisplayedSize(layout);
-  const margin = EDGE_MARGIN * Math.min(1, zoom - 1);
-  const maxX =
-    Math.max(0, width * scale - layout.canvasSize.width) / 2 + margin;
-  const maxY =
-    Math.max(0, height * scale - layout.canvasSize.height) / 2 + margin;
-  return {
-    zoom,
-    x: clamp(to.x - centered.x, -maxX, maxX),
-    y: clamp(to.y - centered.y, -maxY, maxY),
+  const bounds = {
+    frameSize: layout.canvasSize,
+    contentSize: { width: width * scale, height: height * scale },
+    edgeMargin: EDGE_MARGIN,
   };
+  return zoomViewport(viewport, bounds, {
+    from,
+    to,
+    zoom: viewport.zoom * factor,
+  });
 }
 
 export function measurePinch(touches: Point[]): Pinch {

@@ -17,8 +17,8 @@ import {
   getScreenScale,
   toScreenPoint,
   type CanvasLayout,
-  type Viewport,
 } from '../../domain/annotationViewport';
+import type { Viewport } from '../../domain/viewport';
 import { useIdFactory } from '../../hooks/useIdFactory';
 import type { AnnotationRecorder } from '../../imaging/AnnotationRecorder';
 import type { AnnotationStore } from '../../store/annotationStore';

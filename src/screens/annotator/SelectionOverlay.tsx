@@ -4,8 +4,8 @@ import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import {
   toScreenPoint,
   type CanvasLayout,
-  type Viewport,
 } from '../../domain/annotationViewport';
+import type { Viewport } from '../../domain/viewport';
 import { mediaColors } from '../../theme';
 import type { Selection } from './useAnnotationLayer';
 

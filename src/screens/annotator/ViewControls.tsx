@@ -7,14 +7,13 @@ import { useStore } from 'zustand';
 import { IconButton } from '../../components/ui';
 import { getEndpoints } from '../../domain/annotationGeometry';
 import {
-  MAX_ZOOM,
   measurePinch,
   toScreenPoint,
   transformViewport,
   type CanvasLayout,
-  type Viewport,
 } from '../../domain/annotationViewport';
 import type { Photo } from '../../domain/photo';
+import { MAX_ZOOM, type Viewport } from '../../domain/viewport';
 import {
   getDraft,
   getSelected,

@@ -9,8 +9,8 @@ import {
   transformViewport,
   type CanvasLayout,
   type Pinch,
-  type Viewport,
 } from '../../domain/annotationViewport';
+import type { Viewport } from '../../domain/viewport';
 import type { PointerInput } from './createPointerHandler';
 
 /**

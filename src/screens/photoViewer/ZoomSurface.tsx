@@ -9,7 +9,6 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import Animated, {
-  clamp,
   useAnimatedReaction,
   useAnimatedStyle,
   useSharedValue,
@@ -18,31 +17,29 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { IconButton } from '../../components/ui';
 import type { Size } from '../../domain/photoGeometry';
+import {
+  constrainViewport,
+  FITTED_VIEWPORT,
+  zoomViewport,
+  type Viewport,
+} from '../../domain/viewport';
 import { MOTION_DURATION_MS, spacing } from '../../theme';
 
-const MAX_SCALE = 8;
-const DOUBLE_TAP_SCALE = 2.5;
+const DOUBLE_TAP_ZOOM = 2.5;
 const TAP_TOLERANCE = 12;
 const SWIPE_DISTANCE = 70;
 /** A flick counts with the distance that it would travel in this time. */
 const SWIPE_PROJECTION_SECONDS = 0.1;
 
-interface Viewport {
-  scale: number;
-  x: number;
-  y: number;
-}
-
-const FITTED: Viewport = { scale: 1, x: 0, y: 0 };
 const TIMING = { duration: MOTION_DURATION_MS };
 
 interface ZoomSurfaceProps {
   frameSize: Size;
-  /** The content's size at scale 1. */
+  /** The content's size at zoom 1. */
   contentSize: Size;
   /** The accessible name of the content. */
   label: string;
-  /** Called only at scale 1. `direction` is the sign of the finger's travel. */
+  /** Called only at zoom 1. `direction` is the sign of the finger's travel. */
   onSwipe(direction: number): void;
   children: ReactNode;
 }
@@ -55,37 +52,27 @@ export function ZoomSurface({
   children,
 }: ZoomSurfaceProps): ReactElement {
   const { t } = useTranslation();
-  const viewport = useSharedValue({ ...FITTED });
+  const viewport = useSharedValue({ ...FITTED_VIEWPORT });
   const isSwiping = useSharedValue(false);
   const [isZoomed, setIsZoomed] = useState(false);
-
-  /** Keeps the content's edges from moving inside the frame. */
-  function constrainViewport({ scale, x, y }: Viewport): Viewport {
-    'worklet';
-    const maxX = Math.max(0, contentSize.width * scale - frameSize.width) / 2;
-    const maxY = Math.max(0, contentSize.height * scale - frameSize.height) / 2;
-    return { scale, x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
-  }
+  const bounds = { frameSize, contentSize, edgeMargin: 0 };
 
   /** The point at `focalX`, `focalY` in the frame stays under the finger. */
-  function zoomAround(scale: number, focalX: number, focalY: number): Viewport {
+  function zoomAround(zoom: number, focalX: number, focalY: number): Viewport {
     'worklet';
-    const current = viewport.value;
-    const ratio = scale / current.scale;
-    const offsetX = focalX - frameSize.width / 2;
-    const offsetY = focalY - frameSize.height / 2;
-    return constrainViewport({
-      scale,
-      x: offsetX - (offsetX - current.x) * ratio,
-      y: offsetY - (offsetY - current.y) * ratio,
+    const point = { x: focalX, y: focalY };
+    return zoomViewport(viewport.value, bounds, {
+      from: point,
+      to: point,
+      zoom,
     });
   }
 
   function toggleZoom(focalX: number, focalY: number): void {
     'worklet';
-    const scale = viewport.value.scale > 1 ? 1 : DOUBLE_TAP_SCALE;
+    const zoom = viewport.value.zoom > 1 ? 1 : DOUBLE_TAP_ZOOM;
     viewport.value = withTiming(
-      { ...zoomAround(scale, focalX, focalY) },
+      { ...zoomAround(zoom, focalX, focalY) },
       TIMING,
     );
   }
@@ -94,29 +81,29 @@ export function ZoomSurface({
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
       isSwiping.value = false;
-      const scale = clamp(viewport.value.scale * scaleChange, 1, MAX_SCALE);
-      viewport.value = zoomAround(scale, focalX, focalY);
+      const zoom = viewport.value.zoom * scaleChange;
+      viewport.value = zoomAround(zoom, focalX, focalY);
     },
   });
   const pan = usePanGesture({
     averageTouches: true,
     onActivate: () => {
       'worklet';
-      isSwiping.value = viewport.value.scale === 1;
+      isSwiping.value = viewport.value.zoom === 1;
     },
     onUpdate: ({ changeX, changeY }) => {
       'worklet';
-      const { scale, x, y } = viewport.value;
+      const { zoom, x, y } = viewport.value;
       viewport.value = isSwiping.value
-        ? { scale, x: x + changeX, y }
-        : constrainViewport({ scale, x: x + changeX, y: y + changeY });
+        ? { zoom, x: x + changeX, y }
+        : constrainViewport({ zoom, x: x + changeX, y: y + changeY }, bounds);
     },
     onDeactivate: ({ translationX, velocityX, canceled }) => {
       'worklet';
       if (!isSwiping.value) {
         return;
       }
-      viewport.value = withTiming({ ...FITTED }, TIMING);
+      viewport.value = withTiming({ ...FITTED_VIEWPORT }, TIMING);
       const distance = translationX + velocityX * SWIPE_PROJECTION_SECONDS;
       if (!canceled && Math.abs(distance) > SWIPE_DISTANCE) {
         scheduleOnRN(onSwipe, Math.sign(distance));
@@ -134,7 +121,7 @@ export function ZoomSurface({
   const gesture = useSimultaneousGestures(pinch, pan, doubleTap);
 
   useAnimatedReaction(
-    () => viewport.value.scale > 1,
+    () => viewport.value.zoom > 1,
     (current, previous) => {
       if (current !== previous) {
         scheduleOnRN(setIsZoomed, current);
@@ -142,8 +129,10 @@ export function ZoomSurface({
     },
   );
   const transformStyle = useAnimatedStyle(() => {
-    const { scale, x, y } = viewport.value;
-    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+    const { zoom, x, y } = viewport.value;
+    return {
+      transform: [{ translateX: x }, { translateY: y }, { scale: zoom }],
+    };
   });
 
   return (
