@@ -7,7 +7,7 @@ import { isReadable, type StoredRow } from '../../domain/storedRow';
 import { useAppContext } from '../../hooks/useAppContext';
 import { spacing } from '../../theme';
 import { deleteEquipment } from '../../usecases/equipment/deleteEquipment';
-import { CardList } from '../records/CardList';
+import { CardList } from '../lists/CardList';
 import { joinDetails } from '../records/joinDetails';
 import { UnreadableCard } from '../records/UnreadableCard';
 import { Card, Icon, IconTile, Text } from '../ui';

@@ -1,18 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canLinkEquipment, searchEquipment } from '../../domain/equipmentLists';
 import { isReadable } from '../../domain/storedRow';
 import { useStoredList } from '../../hooks/useStoredQuery';
+import { PickerSheet } from '../lists/PickerSheet';
 import { joinDetails } from '../records/joinDetails';
-import { SheetList } from '../records/SheetList';
-import {
-  Button,
-  EmptyState,
-  ListRow,
-  QueryBoundary,
-  SearchField,
-  Sheet,
-} from '../ui';
 import { useCustomerNameGetter } from './useCustomerNameGetter';
 
 interface EquipmentPickerProps {
@@ -35,76 +27,38 @@ export function EquipmentPicker({
   const { t } = useTranslation();
   const list = useStoredList('equipment');
   const getCustomerName = useCustomerNameGetter();
-  const [query, setQuery] = useState('');
   const choices = (list.data ?? [])
     .filter(isReadable)
     .filter(equipment => canLinkEquipment(equipment, customerId));
-  const hasChoices = choices.length > 0;
 
   return (
-    <Sheet
-      title={t('equipment.title')}
-      padded={false}
-      scrollable={false}
+    <PickerSheet
+      texts={{
+        title: t('equipment.title'),
+        search: t('equipment.search'),
+        create: t('equipment.create'),
+        none: t('equipment.picker.none'),
+        empty: t('equipment.empty.title'),
+        noResults: t('equipment.noResults'),
+      }}
+      emptyIcon="hardware-chip-outline"
+      emptyMessage={t('equipment.picker.createHint')}
+      source={list}
+      hasRows={choices.length > 0}
+      selectedId={equipmentId}
+      searchRows={query => searchEquipment(choices, query)}
+      describeRow={equipment => ({
+        icon: 'hardware-chip-outline',
+        title: equipment.name,
+        subtitle: joinDetails([
+          getCustomerName(equipment),
+          equipment.locationText,
+          equipment.serial,
+        ]),
+      })}
+      onChoose={onChoose}
+      onCreate={onCreate}
       onClose={onClose}
-      header={
-        hasChoices && (
-          <SearchField
-            label={t('equipment.search')}
-            value={query}
-            onChangeText={setQuery}
-          />
-        )
-      }
-      footer={
-        <Button
-          icon="add"
-          label={t('equipment.create')}
-          onPress={() => onCreate(query.trim())}
-        />
-      }
-    >
-      {equipmentId !== null && (
-        <ListRow
-          icon="close-circle-outline"
-          title={t('equipment.picker.none')}
-          chevron={false}
-          onPress={() => onChoose(null)}
-        />
-      )}
-      <QueryBoundary query={list}>
-        {() => (
-          <SheetList
-            rows={searchEquipment(choices, query)}
-            renderRow={equipment => (
-              <ListRow
-                control="radio"
-                checked={equipment.id === equipmentId}
-                icon="hardware-chip-outline"
-                title={equipment.name}
-                subtitle={joinDetails([
-                  getCustomerName(equipment),
-                  equipment.locationText,
-                  equipment.serial,
-                ])}
-                onPress={() => onChoose(equipment.id)}
-              />
-            )}
-            emptyState={
-              <EmptyState
-                compact
-                icon={hasChoices ? 'search-outline' : 'hardware-chip-outline'}
-                title={
-                  hasChoices
-                    ? t('equipment.noResults')
-                    : t('equipment.empty.title')
-                }
-                message={t('equipment.picker.createHint')}
-              />
-            }
-          />
-        )}
-      </QueryBoundary>
-    </Sheet>
+    />
   );
 }

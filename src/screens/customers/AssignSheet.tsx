@@ -1,7 +1,7 @@
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SheetList } from '../../components/records/SheetList';
+import { SheetList } from '../../components/lists/SheetList';
 import { useRecordSelection } from '../../components/records/useRecordSelection';
 import {
   Button,

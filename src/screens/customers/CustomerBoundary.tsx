@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, QueryBoundary, Screen } from '../../components/ui';
+import { EntityBoundary } from '../../components/lists/EntityBoundary';
 import type { Customer } from '../../domain/customer';
 import { useCustomer } from '../../hooks/useCustomer';
 import { useStoredList } from '../../hooks/useStoredQuery';
@@ -10,7 +10,6 @@ interface CustomerBoundaryProps {
   children(customer: Customer): ReactElement;
 }
 
-/** A whole screen for the loading, failed and missing states of a customer. */
 export function CustomerBoundary({
   customerId,
   children,
@@ -18,21 +17,15 @@ export function CustomerBoundary({
   const { t } = useTranslation();
   const list = useStoredList('customers');
   const storedCustomer = useCustomer(customerId);
-  // A deleted customer stays on screen during the closing transition.
-  const [customer, setCustomer] = useState(storedCustomer);
-  if (storedCustomer && storedCustomer !== customer) {
-    setCustomer(storedCustomer);
-  }
 
-  return customer ? (
-    children(customer)
-  ) : (
-    <Screen title={t('customers.customer')} scrollable={false}>
-      <QueryBoundary query={list}>
-        {() => (
-          <EmptyState icon="people-outline" title={t('errors.notFound')} />
-        )}
-      </QueryBoundary>
-    </Screen>
+  return (
+    <EntityBoundary
+      title={t('customers.customer')}
+      icon="people-outline"
+      source={list}
+      storedRow={storedCustomer}
+    >
+      {children}
+    </EntityBoundary>
   );
 }

@@ -1,17 +1,14 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { ContactFields } from '../../components/customers/ContactFields';
+import { useFormSave } from '../../components/forms/useFormSave';
 import {
   Button,
   Screen,
   SegmentedControl,
   TextField,
-  useShowError,
-  useToast,
-  useUnsavedChangesGuard,
   useValidatedForm,
 } from '../../components/ui';
 import {
@@ -53,24 +50,17 @@ export function CustomerForm({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const context = useAppContext();
-  const toast = useToast();
   const form = useValidatedForm(customerFieldsSchema, customer ?? EMPTY_FIELDS);
-  const allowLeaving = useUnsavedChangesGuard(form.isDirty);
   const nameInput = useRef<TextInput>(null);
   const contactInput = useRef<TextInput>(null);
   const addressInput = useRef<TextInput>(null);
-  const saving = useMutation({
-    async mutationFn(fields: CustomerFields) {
-      await (customer
+  const { isSaving, saveAndClose, allowLeaving } = useFormSave({
+    hasUnsavedChanges: form.isDirty,
+    successMessage: t('customers.saved'),
+    save: (fields: CustomerFields) =>
+      customer
         ? updateCustomer(context, customer.id, fields)
-        : createCustomer(context, fields));
-    },
-    onSuccess() {
-      allowLeaving();
-      toast.showSuccess(t('customers.saved'));
-      navigation.goBack();
-    },
-    onError: useShowError(),
+        : createCustomer(context, fields),
   });
   const deletion = useDeleteCustomer(() => {
     allowLeaving();
@@ -81,7 +71,7 @@ export function CustomerForm({
   function submitForm(): void {
     const fields = form.validate();
     if (fields) {
-      saving.mutate({ ...fields, name: fields.name.trim() });
+      saveAndClose({ ...fields, name: fields.name.trim() });
     } else {
       nameInput.current?.focus();
     }
@@ -93,7 +83,7 @@ export function CustomerForm({
       footer={
         <Button
           label={t('common.save')}
-          loading={saving.isPending || saving.isSuccess}
+          loading={isSaving}
           onPress={submitForm}
         />
       }

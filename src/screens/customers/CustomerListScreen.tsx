@@ -1,19 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAddCustomer } from '../../components/customers/useAddCustomer';
-import { CardList } from '../../components/records/CardList';
+import { CardList } from '../../components/lists/CardList';
+import { SearchableListLayout } from '../../components/lists/SearchableListLayout';
 import { UnreadableCard } from '../../components/records/UnreadableCard';
-import {
-  ActionSheet,
-  Banner,
-  EmptyState,
-  FloatingActionButton,
-  QueryBoundary,
-  Screen,
-  SearchField,
-} from '../../components/ui';
+import { ActionSheet, Banner, QueryBoundary } from '../../components/ui';
 import type { Customer } from '../../domain/customer';
 import { searchCustomers } from '../../domain/customerLists';
 import { isReadable, type StoredRow } from '../../domain/storedRow';
@@ -33,20 +26,7 @@ export function CustomerListScreen(): ReactElement {
   const list = useSortedCustomers();
   const addCustomer = useAddCustomer();
   const deletion = useDeleteCustomer();
-  const [query, setQuery] = useState('');
   const [menuCustomer, setMenuCustomer] = useState<Customer | null>(null);
-  const hasCustomers = !!list.data?.length;
-  const matches = searchCustomers(list.data ?? [], query);
-
-  const addButton = {
-    label: t('customers.add'),
-    icon: 'add',
-    onPress() {
-      // A search would hide the new customer.
-      setQuery('');
-      addCustomer();
-    },
-  } as const;
 
   function renderCard(row: StoredRow<Customer>): ReactElement {
     return isReadable(row) ? (
@@ -59,64 +39,43 @@ export function CustomerListScreen(): ReactElement {
     );
   }
 
-  const emptyState = hasCustomers ? (
-    <EmptyState
-      icon="search-outline"
-      title={t('customers.noResults')}
-      message={t('customers.noResultsMessage')}
-      action={{
-        variant: 'secondary',
-        label: t('customers.showAll'),
-        onPress: () => setQuery(''),
-      }}
-    />
-  ) : (
-    <EmptyState
-      icon="people-outline"
-      title={t('customers.empty.title')}
-      message={t('customers.empty.message')}
-      action={addButton}
-    />
-  );
-
-  return (
-    <Screen
-      isTabRoot
-      title={t('shell.tabs.customers')}
-      scrollable={false}
-      header={
-        hasCustomers && (
-          <View style={styles.search}>
-            <SearchField
-              label={t('customers.search')}
-              value={query}
-              onChangeText={setQuery}
-            />
-          </View>
-        )
-      }
-    >
+  function renderList(query: string, emptyState: ReactElement): ReactElement {
+    const matches = searchCustomers(list.data ?? [], query);
+    const banner = !isPro && (
+      <Banner message={t('customers.withoutPro')} style={styles.banner} />
+    );
+    return (
       <QueryBoundary query={list}>
         {() =>
           matches.length > 0 ? (
-            <CardList
-              rows={matches}
-              renderCard={renderCard}
-              header={
-                !isPro && (
-                  <Banner
-                    message={t('customers.withoutPro')}
-                    style={styles.banner}
-                  />
-                )
-              }
-            />
+            <CardList rows={matches} renderCard={renderCard} header={banner} />
           ) : (
             emptyState
           )
         }
       </QueryBoundary>
-      {hasCustomers && <FloatingActionButton {...addButton} />}
+    );
+  }
+
+  return (
+    <>
+      <SearchableListLayout
+        texts={{
+          title: t('shell.tabs.customers'),
+          search: t('customers.search'),
+          create: t('customers.add'),
+          emptyTitle: t('customers.empty.title'),
+          emptyMessage: t('customers.empty.message'),
+          noResultsTitle: t('customers.noResults'),
+          noResultsMessage: t('customers.noResultsMessage'),
+          showAll: t('customers.showAll'),
+        }}
+        emptyIcon="people-outline"
+        hasRows={!!list.data?.length}
+        onCreate={addCustomer}
+      >
+        {renderList}
+      </SearchableListLayout>
       {menuCustomer && (
         <ActionSheet
           title={menuCustomer.name}
@@ -139,11 +98,10 @@ export function CustomerListScreen(): ReactElement {
           ]}
         />
       )}
-    </Screen>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
   banner: { marginTop: spacing.md },
 });

@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, IconButton, useShowError } from '../../components/ui';
+import { MenuButton } from '../../components/menus/MenuButton';
+import { useShowError } from '../../components/ui';
 import { MAX_TITLE_LENGTH } from '../../domain/limits';
 import type { RecordDetail } from '../../domain/recordDetail';
 import { useOpenStorage } from '../../hooks/useAppContext';
@@ -27,7 +28,6 @@ export function RecordMenu({
   const createRecordTarget = useCreateRecordTarget();
   const switchRecord = useSwitchRecord();
   const confirmDeletion = useDeleteRecord(detail.id, detail);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   async function startNextRecord(): Promise<void> {
     await autosave.getState().flush();
@@ -49,41 +49,30 @@ export function RecordMenu({
   }
 
   return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common.moreOptions')}
-        disabled={disabled}
-        onPress={() => {
-          autosave.getState().flushInBackground();
-          setIsSheetOpen(true);
-        }}
-      />
-      <ActionSheet
-        visible={isSheetOpen}
-        title={detail.record.title}
-        onClose={() => setIsSheetOpen(false)}
-        actions={[
-          {
-            label: t('editor.nextRecord'),
-            description: t('editor.nextRecordHint'),
-            icon: 'duplicate-outline',
-            onPress: () => startNextRecord().catch(showError),
-          },
-          {
-            label: t('editor.followUp.create'),
-            description: t('editor.followUp.createHint'),
-            icon: 'return-down-forward-outline',
-            onPress: () => startFollowUp().catch(showError),
-          },
-          {
-            label: t('editor.delete.action'),
-            icon: 'trash-outline',
-            destructive: true,
-            onPress: confirmDeletion,
-          },
-        ]}
-      />
-    </>
+    <MenuButton
+      disabled={disabled}
+      onOpen={() => autosave.getState().flushInBackground()}
+      title={detail.record.title}
+      actions={[
+        {
+          label: t('editor.nextRecord'),
+          description: t('editor.nextRecordHint'),
+          icon: 'duplicate-outline',
+          onPress: () => startNextRecord().catch(showError),
+        },
+        {
+          label: t('editor.followUp.create'),
+          description: t('editor.followUp.createHint'),
+          icon: 'return-down-forward-outline',
+          onPress: () => startFollowUp().catch(showError),
+        },
+        {
+          label: t('editor.delete.action'),
+          icon: 'trash-outline',
+          destructive: true,
+          onPress: confirmDeletion,
+        },
+      ]}
+    />
   );
 }

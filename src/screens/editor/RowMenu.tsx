@@ -1,11 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActionSheet,
-  IconButton,
-  useConfirm,
-  useShowError,
-} from '../../components/ui';
+import { MenuButton } from '../../components/menus/MenuButton';
+import { useConfirm, useShowError } from '../../components/ui';
 
 interface RowMenuProps {
   /** The button's accessible name. */
@@ -32,7 +28,6 @@ export function RowMenu({
   const { t } = useTranslation();
   const confirm = useConfirm();
   const showError = useShowError();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed =
@@ -49,39 +44,32 @@ export function RowMenu({
   }
 
   return (
-    <>
-      <IconButton
-        icon="ellipsis-vertical"
-        iconSize={18}
-        tone="muted"
-        label={label}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      <ActionSheet
-        visible={isSheetOpen}
-        title={title}
-        onClose={() => setIsSheetOpen(false)}
-        actions={[
-          {
-            label: t('common.moveUp'),
-            icon: 'arrow-up',
-            disabled: isFirst,
-            onPress: () => onMove(-1).catch(showError),
-          },
-          {
-            label: t('common.moveDown'),
-            icon: 'arrow-down',
-            disabled: isLast,
-            onPress: () => onMove(1).catch(showError),
-          },
-          {
-            label: t('common.delete'),
-            icon: 'trash-outline',
-            destructive: true,
-            onPress: () => confirmDeletion().catch(showError),
-          },
-        ]}
-      />
-    </>
+    <MenuButton
+      icon="ellipsis-vertical"
+      iconSize={18}
+      tone="muted"
+      label={label}
+      title={title}
+      actions={[
+        {
+          label: t('common.moveUp'),
+          icon: 'arrow-up',
+          disabled: isFirst,
+          onPress: () => onMove(-1).catch(showError),
+        },
+        {
+          label: t('common.moveDown'),
+          icon: 'arrow-down',
+          disabled: isLast,
+          onPress: () => onMove(1).catch(showError),
+        },
+        {
+          label: t('common.delete'),
+          icon: 'trash-outline',
+          destructive: true,
+          onPress: () => confirmDeletion().catch(showError),
+        },
+      ]}
+    />
   );
 }

@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
+import { useFormSave } from '../../components/forms/useFormSave';
 import {
   Banner,
   Button,
@@ -10,9 +9,6 @@ import {
   Screen,
   Section,
   TextField,
-  useShowError,
-  useToast,
-  useUnsavedChangesGuard,
   useValidatedForm,
 } from '../../components/ui';
 import {
@@ -51,23 +47,16 @@ export function EquipmentForm({
   onSave,
 }: EquipmentFormProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const toast = useToast();
   const { showsCustomers } = useAccess();
   const { data: customers = [] } = useStoredList('customers', {
     enabled: showsCustomers,
   });
   const form = useValidatedForm(equipmentFieldsSchema, initialFields);
-  const allowLeaving = useUnsavedChangesGuard(form.isDirty);
   const inputs = useRef<(TextInput | null)[]>([]);
-  const saving = useMutation({
-    mutationFn: onSave,
-    onSuccess() {
-      allowLeaving();
-      toast.showSuccess(t('equipment.form.saved'));
-      navigation.goBack();
-    },
-    onError: useShowError(),
+  const { isSaving, saveAndClose } = useFormSave({
+    hasUnsavedChanges: form.isDirty,
+    successMessage: t('equipment.form.saved'),
+    save: onSave,
   });
 
   const hasNewCustomer =
@@ -77,7 +66,7 @@ export function EquipmentForm({
   function submitForm(): void {
     const fields = form.validate();
     if (fields) {
-      saving.mutate({ ...fields, name: fields.name.trim() });
+      saveAndClose({ ...fields, name: fields.name.trim() });
     } else {
       // The name is the only required field, and it may be scrolled away.
       inputs.current[0]?.focus();
@@ -90,7 +79,7 @@ export function EquipmentForm({
       footer={
         <Button
           label={t('common.save')}
-          loading={saving.isPending || saving.isSuccess}
+          loading={isSaving}
           onPress={submitForm}
         />
       }

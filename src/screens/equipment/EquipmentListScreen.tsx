@@ -1,88 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { EquipmentList } from '../../components/equipment/EquipmentList';
 import { useCustomerNameGetter } from '../../components/equipment/useCustomerNameGetter';
-import {
-  EmptyState,
-  FloatingActionButton,
-  QueryBoundary,
-  Screen,
-  SearchField,
-} from '../../components/ui';
+import { SearchableListLayout } from '../../components/lists/SearchableListLayout';
+import { QueryBoundary } from '../../components/ui';
 import { searchEquipment } from '../../domain/equipmentLists';
 import { useStoredList } from '../../hooks/useStoredQuery';
-import { spacing } from '../../theme';
 
 export function EquipmentListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const list = useStoredList('equipment');
   const getCustomerName = useCustomerNameGetter();
-  const [query, setQuery] = useState('');
-  const hasEquipment = !!list.data?.length;
-
-  const createButton = {
-    label: t('equipment.create'),
-    icon: 'add',
-    onPress() {
-      setQuery('');
-      navigation.navigate('EquipmentForm', {});
-    },
-  } as const;
-
-  const emptyState = hasEquipment ? (
-    <EmptyState
-      icon="search-outline"
-      title={t('equipment.noResults')}
-      message={t('equipment.noResultsMessage')}
-      action={{
-        variant: 'secondary',
-        label: t('equipment.showAll'),
-        onPress: () => setQuery(''),
-      }}
-    />
-  ) : (
-    <EmptyState
-      icon="hardware-chip-outline"
-      title={t('equipment.empty.title')}
-      message={t('equipment.empty.message')}
-      action={createButton}
-    />
-  );
 
   return (
-    <Screen
-      isTabRoot
-      title={t('equipment.title')}
-      scrollable={false}
-      header={
-        hasEquipment && (
-          <View style={styles.search}>
-            <SearchField
-              label={t('equipment.search')}
-              value={query}
-              onChangeText={setQuery}
-            />
-          </View>
-        )
-      }
+    <SearchableListLayout
+      texts={{
+        title: t('equipment.title'),
+        search: t('equipment.search'),
+        create: t('equipment.create'),
+        emptyTitle: t('equipment.empty.title'),
+        emptyMessage: t('equipment.empty.message'),
+        noResultsTitle: t('equipment.noResults'),
+        noResultsMessage: t('equipment.noResultsMessage'),
+        showAll: t('equipment.showAll'),
+      }}
+      emptyIcon="hardware-chip-outline"
+      hasRows={!!list.data?.length}
+      onCreate={() => navigation.navigate('EquipmentForm', {})}
     >
-      <QueryBoundary query={list}>
-        {rows => (
-          <EquipmentList
-            equipment={searchEquipment(rows, query)}
-            emptyState={emptyState}
-            getCustomerName={getCustomerName}
-          />
-        )}
-      </QueryBoundary>
-      {hasEquipment && <FloatingActionButton {...createButton} />}
-    </Screen>
+      {(query, emptyState) => (
+        <QueryBoundary query={list}>
+          {rows => (
+            <EquipmentList
+              equipment={searchEquipment(rows, query)}
+              emptyState={emptyState}
+              getCustomerName={getCustomerName}
+            />
+          )}
+        </QueryBoundary>
+      )}
+    </SearchableListLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
-});

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MenuButton } from '../../components/menus/MenuButton';
 import {
-  ActionSheet,
   IconButton,
   useConfirm,
   useShowError,
@@ -28,7 +28,6 @@ export function EquipmentMenu({
   const confirm = useConfirm();
   const toast = useToast();
   const showError = useShowError();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
@@ -53,15 +52,8 @@ export function EquipmentMenu({
         label={t('equipment.edit')}
         onPress={() => navigation.navigate('EquipmentForm', { equipmentId })}
       />
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common.moreOptions')}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      <ActionSheet
-        visible={isSheetOpen}
+      <MenuButton
         title={name}
-        onClose={() => setIsSheetOpen(false)}
         actions={[
           {
             label: t('equipment.delete.action'),

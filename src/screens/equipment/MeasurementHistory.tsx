@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardList } from '../../components/records/CardList';
+import { CardList } from '../../components/lists/CardList';
 import { EmptyState, QueryBoundary } from '../../components/ui';
 import { useStoredQuery } from '../../hooks/useStoredQuery';
 import { loadMeasurementHistory } from '../../usecases/equipment/loadMeasurementHistory';

@@ -1,11 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActionSheet,
-  IconButton,
-  useConfirm,
-  useShowError,
-} from '../../components/ui';
+import { MenuButton } from '../../components/menus/MenuButton';
+import { useConfirm, useShowError } from '../../components/ui';
 import type { Photo } from '../../domain/photo';
 import type { FieldRecord } from '../../domain/record';
 import { isApprovalCurrent } from '../../domain/report';
@@ -30,16 +26,15 @@ export function PhotoMenu({
   const confirm = useConfirm();
   const showError = useShowError();
   const flushAutosave = useAutosave(state => state.flush);
-  const [isOpen, setIsOpen] = useState(false);
   const canShare = isApprovalCurrent(record);
 
-  async function handleShare(): Promise<void> {
+  async function flushAndShare(): Promise<void> {
     // A caption that is still being saved makes the approval stale.
     await flushAutosave();
     await sharePhoto(context, photo);
   }
 
-  async function handleDelete(): Promise<void> {
+  async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('photos.viewer.deleteTitle'),
       message: t('photos.viewer.deleteMessage'),
@@ -53,35 +48,26 @@ export function PhotoMenu({
   }
 
   return (
-    <>
-      <IconButton
-        variant="media"
-        icon="ellipsis-horizontal"
-        label={t('common.moreOptions')}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        visible={isOpen}
-        title={t('common.moreOptions')}
-        onClose={() => setIsOpen(false)}
-        actions={[
-          {
-            label: t('photos.viewer.share'),
-            description: canShare
-              ? t('photos.viewer.shareHint')
-              : t('errors.approvalRequired'),
-            icon: 'share-outline',
-            disabled: !canShare,
-            onPress: () => handleShare().catch(showError),
-          },
-          {
-            label: t('photos.viewer.delete'),
-            icon: 'trash-outline',
-            destructive: true,
-            onPress: () => handleDelete().catch(showError),
-          },
-        ]}
-      />
-    </>
+    <MenuButton
+      variant="media"
+      title={t('common.moreOptions')}
+      actions={[
+        {
+          label: t('photos.viewer.share'),
+          description: canShare
+            ? t('photos.viewer.shareHint')
+            : t('errors.approvalRequired'),
+          icon: 'share-outline',
+          disabled: !canShare,
+          onPress: () => flushAndShare().catch(showError),
+        },
+        {
+          label: t('photos.viewer.delete'),
+          icon: 'trash-outline',
+          destructive: true,
+          onPress: () => confirmDeletion().catch(showError),
+        },
+      ]}
+    />
   );
 }

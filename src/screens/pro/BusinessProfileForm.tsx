@@ -1,17 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { ContactFields } from '../../components/customers/ContactFields';
+import { useFormSave } from '../../components/forms/useFormSave';
 import {
   Button,
   Screen,
   SectionTitle,
   TextField,
-  useShowError,
-  useToast,
-  useUnsavedChangesGuard,
   useValidatedForm,
 } from '../../components/ui';
 import {
@@ -31,34 +27,27 @@ export function BusinessProfileForm({
   profile: EditableProfile;
 }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const context = useAppContext();
-  const toast = useToast();
   const form = useValidatedForm(businessProfileFieldsSchema, profile.fields);
   const [logo, setLogo] = useState(profile.logo);
   const hasLogoChanged = logo !== profile.logo;
-  const allowLeaving = useUnsavedChangesGuard(form.isDirty || hasLogoChanged);
   const nameInput = useRef<TextInput>(null);
   const addressInput = useRef<TextInput>(null);
-  const saving = useMutation({
-    mutationFn: (fields: BusinessProfileFields) =>
+  const { isSaving, saveAndClose } = useFormSave({
+    hasUnsavedChanges: form.isDirty || hasLogoChanged,
+    successMessage: t('pro.profile.saved'),
+    save: (fields: BusinessProfileFields) =>
       saveBusinessProfile(
         context,
         fields,
         logo && !hasLogoChanged ? 'unchanged' : logo,
       ),
-    onSuccess() {
-      allowLeaving();
-      toast.showSuccess(t('pro.profile.saved'));
-      navigation.goBack();
-    },
-    onError: useShowError(),
   });
 
   function submitForm(): void {
     const fields = form.validate();
     if (fields) {
-      saving.mutate({ ...fields, companyName: fields.companyName.trim() });
+      saveAndClose({ ...fields, companyName: fields.companyName.trim() });
     } else {
       nameInput.current?.focus();
     }
@@ -70,7 +59,7 @@ export function BusinessProfileForm({
       footer={
         <Button
           label={t('common.save')}
-          loading={saving.isPending || saving.isSuccess}
+          loading={isSaving}
           onPress={submitForm}
         />
       }

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SheetList } from '../../components/lists/SheetList';
 import { joinDetails } from '../../components/records/joinDetails';
-import { SheetList } from '../../components/records/SheetList';
 import { useRecordSelection } from '../../components/records/useRecordSelection';
 import {
   Button,

@@ -1,13 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActionSheet,
-  IconButton,
-  useConfirm,
-  useShowError,
-  useToast,
-} from '../../components/ui';
+import { MenuButton } from '../../components/menus/MenuButton';
+import { useConfirm, useShowError, useToast } from '../../components/ui';
 import type { VisitReport } from '../../domain/visitReport';
 import { useOpenStorage } from '../../hooks/useAppContext';
 import { deleteVisitReport } from '../../usecases/visits/deleteVisitReport';
@@ -23,7 +18,6 @@ export function VisitMenu({
   const confirm = useConfirm();
   const toast = useToast();
   const showError = useShowError();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
@@ -41,25 +35,16 @@ export function VisitMenu({
   }
 
   return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common.moreOptions')}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      <ActionSheet
-        visible={isSheetOpen}
-        title={visitReport.title}
-        onClose={() => setIsSheetOpen(false)}
-        actions={[
-          {
-            label: t('visit.editor.delete'),
-            icon: 'trash-outline',
-            destructive: true,
-            onPress: () => confirmDeletion().catch(showError),
-          },
-        ]}
-      />
-    </>
+    <MenuButton
+      title={visitReport.title}
+      actions={[
+        {
+          label: t('visit.editor.delete'),
+          icon: 'trash-outline',
+          destructive: true,
+          onPress: () => confirmDeletion().catch(showError),
+        },
+      ]}
+    />
   );
 }

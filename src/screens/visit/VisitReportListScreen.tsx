@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CardList } from '../../components/records/CardList';
+import { CardList } from '../../components/lists/CardList';
 import { joinDetails } from '../../components/records/joinDetails';
 import { UnreadableCard } from '../../components/records/UnreadableCard';
 import {
