@@ -6,8 +6,8 @@ export interface ProgressOptions {
   signal: AbortSignal;
 }
 
-export function throwIfCancelled(signal: AbortSignal): void {
-  if (signal.aborted) {
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) {
     throw new AppError('cancelled', 'The operation was aborted by its signal');
   }
 }

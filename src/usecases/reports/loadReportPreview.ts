@@ -1,4 +1,5 @@
 import { hasErrorCode } from '../../domain/errors';
+import type { ProgressOptions } from '../../domain/progress';
 import type {
   ReportOptions,
   ReportSnapshot,
@@ -10,11 +11,7 @@ import type { AppContext } from '../appContext';
 import { findCurrentSnapshot } from '../approval/requireCurrentApproval';
 import { loadSettings } from '../settings/loadSettings';
 import { readReportSource } from './readReportSource';
-import {
-  renderReport,
-  type RenderControls,
-  type ReportDraft,
-} from './renderReport';
+import { renderReport, type ReportDraft } from './renderReport';
 
 export interface ApprovedPreview extends PdfFile {
   kind: 'approved';
@@ -32,7 +29,7 @@ export interface DraftPreview extends ReportDraft {
 
 export type ReportPreview = ApprovedPreview | DraftPreview;
 
-export interface PreviewRequest extends RenderControls {
+export interface PreviewRequest extends Partial<ProgressOptions> {
   /** Defaults to the latest revision's options, or else the user's defaults. */
   options?: ReportOptions;
   /** Renders a new revision even while the approval is current. */

@@ -1,4 +1,5 @@
 import { AppError } from '../../domain/errors';
+import { throwIfCancelled, type ProgressOptions } from '../../domain/progress';
 import type { ReportOptions, ReportSubject } from '../../domain/report';
 import {
   getNextRevision,
@@ -42,12 +43,6 @@ export interface ReportDraft extends PdfFile {
   /** The record id of each measurement that blocks approval. */
   incompleteMeasurementRecordIds: string[];
   unreadableCount: number;
-}
-
-export interface RenderControls {
-  /** From 0 to 1. */
-  onProgress?(progress: number): void;
-  signal?: AbortSignal;
 }
 
 /** The progress at which the photos are ready and printing starts. */
@@ -100,7 +95,7 @@ export async function renderReport(
   context: AppContext,
   { detail, referenceData, contentHash, referenceDataHash }: ReportSource,
   options: ReportOptions,
-  { onProgress, signal }: RenderControls = {},
+  { onProgress, signal }: Partial<ProgressOptions> = {},
 ): Promise<ReportDraft> {
   const subject = { kind: detail.kind, id: detail.id };
   const records = getSubjectRecords(detail);
@@ -110,9 +105,7 @@ export async function renderReport(
   }
 
   function reportProgress(progress: number): void {
-    if (signal?.aborted) {
-      throw new AppError('cancelled', 'renderReport was aborted');
-    }
+    throwIfCancelled(signal);
     onProgress?.(progress);
   }
 
