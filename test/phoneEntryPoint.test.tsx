@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import {
   act,
+  configure,
   fireEvent,
   render,
   screen,
@@ -63,11 +64,11 @@ const { generatePDF } = jest.requireMock('react-native-html-to-pdf');
 const { saveDocuments } = jest.requireMock('@react-native-documents/picker');
 const Pdf = jest.requireMock('react-native-pdf');
 
-const WAIT_OPTIONS = { timeout: 60_000 };
+configure({ asyncUtilTimeout: 60_000 });
 
 async function pressText(text: string) {
-  const element = await screen.findByText(text, {}, WAIT_OPTIONS);
-  await waitFor(() => expect(element).toBeEnabled(), WAIT_OPTIONS);
+  const element = await screen.findByText(text);
+  await waitFor(() => expect(element).toBeEnabled());
   fireEvent.press(element);
 }
 
@@ -93,7 +94,7 @@ async function importPhoto() {
   });
   await pressText('Add Photo');
   await pressText('Import');
-  await waitFor(() => expect(fs.existsSync(path)).toBe(false), WAIT_OPTIONS);
+  await waitFor(() => expect(fs.existsSync(path)).toBe(false));
 }
 
 /** Resolves to the bytes that the viewer was given. */
@@ -105,7 +106,7 @@ async function previewReport() {
     filePath: writeCacheFile('output.pdf', bytes),
   });
   await pressText('Preview PDF');
-  await waitFor(() => expect(Pdf).toHaveBeenCalled(), WAIT_OPTIONS);
+  await waitFor(() => expect(Pdf).toHaveBeenCalled());
   const [viewerProps] = Pdf.mock.calls[0];
   await act(async () => viewerProps.onLoadComplete(1));
   return fs.readFileSync(new URL(viewerProps.source.uri));
@@ -118,23 +119,23 @@ async function exportReport() {
     return [{ error: null }];
   });
   await pressText('Export');
-  await screen.findByText('PDF exported', {}, WAIT_OPTIONS);
+  await screen.findByText('PDF exported');
   return exportedBytes;
 }
 
 test('exports the previewed PDF of a new record through the phone adapters', async () => {
   await startApp();
   await pressText('Get Started');
-  await screen.findByText('No records yet', {}, WAIT_OPTIONS);
+  await screen.findByText('No records yet');
   await pressText('New Record');
   fireEvent.changeText(
-    await screen.findByLabelText('Title', {}, WAIT_OPTIONS),
+    await screen.findByLabelText('Title'),
     'Panel B inspection',
   );
   await importPhoto();
   const previewedBytes = await previewReport();
   await pressText('Approve');
-  await screen.findByText('Approved · Revision 1', {}, WAIT_OPTIONS);
+  await screen.findByText('Approved · Revision 1');
 
   expect(await exportReport()).toEqual(previewedBytes);
   expect(generatePDF.mock.lastCall[0].html).toMatch(

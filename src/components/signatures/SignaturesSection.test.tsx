@@ -1,10 +1,8 @@
-import { configure, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { addRecord, corruptRow, getRecord } from '../../../test/builders';
 import { createTestContext } from '../../../test/createTestContext';
 import { renderApp } from '../../../test/renderApp';
 import { addSignature } from '../../usecases/signatures/addSignature';
-
-configure({ asyncUtilTimeout: 30_000 });
 
 it('shows an unreadable signature with Delete', async () => {
   const context = await createTestContext();

@@ -1,10 +1,8 @@
-import { configure, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { addRecord } from '../../../test/builders';
 import { createTestContext } from '../../../test/createTestContext';
 import { renderApp } from '../../../test/renderApp';
 import { loadList } from '../../usecases/lists/loadList';
-
-configure({ asyncUtilTimeout: 30_000 });
 
 it('creates one visit report on a double tap', async () => {
   const context = await createTestContext();

@@ -18,8 +18,6 @@ jest.mock('../../components/media/PhotosSection', () => ({
   PhotosSection: jest.fn(() => null),
 }));
 
-const QUERY_OPTIONS = { timeout: 30_000 };
-
 let context;
 
 beforeEach(async () => {
@@ -28,15 +26,15 @@ beforeEach(async () => {
 });
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }, QUERY_OPTIONS));
+  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function findField(label) {
-  return screen.findByLabelText(label, {}, QUERY_OPTIONS);
+  return screen.findByLabelText(label);
 }
 
 function findText(text) {
-  return screen.findByText(text, {}, QUERY_OPTIONS);
+  return screen.findByText(text);
 }
 
 async function openEditor(buttonName = 'New Record') {
@@ -157,10 +155,7 @@ it('deletes an unreadable child row and keeps its record', async () => {
   await pressButton('Delete');
   await findText('Delete the damaged item?');
   fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
-  await waitFor(
-    () => expect(screen.queryByText(/damaged/)).toBeNull(),
-    QUERY_OPTIONS,
-  );
+  await waitFor(() => expect(screen.queryByText(/damaged/)).toBeNull());
   expect(await loadStoredRecords()).toHaveLength(1);
 });
 

@@ -1,4 +1,4 @@
-import { configure, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { addCustomer, addEquipment, addRecord } from '../../../test/builders';
 import {
   createTestContext,
@@ -6,8 +6,6 @@ import {
 } from '../../../test/createTestContext';
 import { renderApp } from '../../../test/renderApp';
 import { loadList } from '../../usecases/lists/loadList';
-
-configure({ asyncUtilTimeout: 30_000 });
 
 let context: TestContext;
 

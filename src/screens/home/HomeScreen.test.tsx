@@ -1,6 +1,5 @@
 import {
   act,
-  configure,
   fireEvent,
   screen,
   waitForElementToBeRemoved,
@@ -12,8 +11,6 @@ import {
   type TestContext,
 } from '../../../test/createTestContext';
 import { renderApp } from '../../../test/renderApp';
-
-configure({ asyncUtilTimeout: 30_000 });
 
 let context: TestContext;
 

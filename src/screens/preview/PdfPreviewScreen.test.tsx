@@ -1,7 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import {
@@ -33,7 +39,7 @@ import { updateRecord } from '../../usecases/records/updateRecord';
 import { PdfPreviewScreen } from './PdfPreviewScreen';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
-const WAIT_OPTIONS = { timeout: 30_000 };
+configure({ asyncUtilTimeout: 30_000 });
 
 let context: TestContext;
 let autosave: AutosaveStore;
@@ -80,11 +86,11 @@ function renderPreview() {
 }
 
 function findEnabledButton(name: string) {
-  return screen.findByRole('button', { name, disabled: false }, WAIT_OPTIONS);
+  return screen.findByRole('button', { name, disabled: false });
 }
 
 function findText(text: string | RegExp) {
-  return screen.findByText(text, {}, WAIT_OPTIONS);
+  return screen.findByText(text);
 }
 
 function saveFinding() {

@@ -1,4 +1,4 @@
-import { configure, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { addRecord } from '../../../../test/builders';
 import { createTestContext } from '../../../../test/createTestContext';
 import { renderApp } from '../../../../test/renderApp';
@@ -6,8 +6,6 @@ import {
   addMeasurement,
   updateMeasurement,
 } from '../../../usecases/measurements/editMeasurements';
-
-configure({ asyncUtilTimeout: 30_000 });
 
 it('counts only the rows without a value that block approval', async () => {
   const context = await createTestContext();
