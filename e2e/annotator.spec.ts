@@ -3,7 +3,7 @@ import { findPixelBounds, isBlack, isRed } from '../test/pixelBounds';
 import { expect, readPdfPageTexts, setControls, test } from './support';
 import {
   annotateNewRecord,
-  createRecord,
+  createRecordWithPhotos,
   expectAnnotations,
   exportPdf,
   exportPhoto,
@@ -13,14 +13,14 @@ import {
   saveAndReturnToEditor,
   SECRET_PHOTO,
 } from './support/annotator';
+import { corruptRows } from './support/database';
 import {
-  corruptAnnotations,
   dragThrough,
   openAnnotator,
   playTouches,
   tapAt,
 } from './support/drawing';
-import { getButton, getTextbox } from './support/editor';
+import { getButton, getTextbox } from './support/locators';
 
 test('acceptance 3: a mask is solid in the PDF, and removing it shows the original', async ({
   page,
@@ -67,7 +67,7 @@ test('a mask drawn zoomed and panned on a rotated photo covers the same pixels i
   page,
 }) => {
   const block = { x: 240, y: 320, width: 96, height: 160 };
-  await createRecord(page, [
+  await createRecordWithPhotos(page, [
     { ...GRAY_PHOTO, blocks: [{ ...block, fill: COLORS.red }] },
   ]);
   await getButton(page, 'Photo 1').click();
@@ -109,7 +109,7 @@ test('a mask drawn zoomed and panned on a rotated photo covers the same pixels i
 });
 
 test('adding a mask after approval disables Export', async ({ page }) => {
-  await createRecord(page, [SECRET_PHOTO]);
+  await createRecordWithPhotos(page, [SECRET_PHOTO]);
   await exportPdf(page);
 
   await maskCenter(await openAnnotator(page));
@@ -225,9 +225,9 @@ test('keeps the annotations after a failed save', async ({ page }) => {
 test('a photo with unreadable annotations prints again once it is marked up', async ({
   page,
 }) => {
-  await createRecord(page, [SECRET_PHOTO]);
+  await createRecordWithPhotos(page, [SECRET_PHOTO]);
   await getButton(page, 'Back').click();
-  await corruptAnnotations(page);
+  await corruptRows(page, 'photoAnnotations');
   await page.getByRole('button', { name: /Panel B inspection/ }).click();
   const canvas = await openAnnotator(page);
   await expect(page.getByText(/until you mark it up again/)).toBeVisible();

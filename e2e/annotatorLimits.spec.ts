@@ -6,7 +6,7 @@ import {
   GRAY_PHOTO,
 } from './support/annotator';
 import { tapAt } from './support/drawing';
-import { getButton } from './support/editor';
+import { getButton } from './support/locators';
 
 test.describe('with 200 annotations', () => {
   test.slow();

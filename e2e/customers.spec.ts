@@ -8,14 +8,9 @@ import {
   setControls,
   test,
 } from './support';
-import { getButton, getTextbox, startRecord } from './support/editor';
-import {
-  exportOpenRecord,
-  getRow,
-  getTab,
-  openWorkspace,
-  PRO_SAMPLES,
-} from './support/pro';
+import { startRecord } from './support/editor';
+import { getButton, getRow, getTab, getTextbox } from './support/locators';
+import { exportOpenRecord, openWorkspace, PRO_SAMPLES } from './support/pro';
 
 let t: TFunction;
 

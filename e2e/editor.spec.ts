@@ -11,12 +11,11 @@ import {
 import {
   addActionRow,
   chooseMenuItem,
-  getButton,
-  getTextbox,
   reopenRecord,
   startRecord,
   waitUntilSaved,
 } from './support/editor';
+import { getButton, getTextbox } from './support/locators';
 
 const FINDING = 'L2 lug burnt <0.5 Ω & لوحة 配电箱';
 

@@ -11,12 +11,11 @@ import {
 import {
   addMeasurementRow,
   chooseMenuItem,
-  getButton,
-  getTextbox,
   reopenRecord,
   startRecord,
   waitUntilSaved,
 } from './support/editor';
+import { getButton, getTextbox } from './support/locators';
 import { approveAndExport } from './support/reports';
 
 let t: TFunction;

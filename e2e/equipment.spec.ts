@@ -1,14 +1,11 @@
 import type { Page } from '@playwright/test';
 import { expect, openApp, restartApp, test } from './support';
-import { getButton, getTextbox, startRecord } from './support/editor';
-import { createRecord, getCard } from './support/records';
-
-function openTab(page: Page, name: string) {
-  return page.getByRole('tab', { name, exact: true }).click();
-}
+import { startRecord } from './support/editor';
+import { getButton, getCard, getTab, getTextbox } from './support/locators';
+import { createRecord } from './support/records';
 
 async function createEquipment(page: Page, name: string) {
-  await openTab(page, 'Equipment');
+  await getTab(page, 'Equipment').click();
   await getButton(page, 'New Equipment').click();
   await getTextbox(page, 'Name').fill(name);
   await getTextbox(page, 'Serial number').fill('SN-4711');
@@ -47,7 +44,7 @@ test("the editor's picker creates equipment from its search text and links it", 
 }) => {
   await openApp(page);
   await createEquipment(page, 'Boiler 1');
-  await openTab(page, 'Records');
+  await getTab(page, 'Records').click();
   await startRecord(page);
 
   await getButton(page, 'Equipment').click();
@@ -72,7 +69,7 @@ test("Home finds a record by its equipment's edited serial number", async ({
   await getButton(page, 'Save').click();
   await getButton(page, 'Edit Equipment').waitFor();
   await getButton(page, 'Back').click();
-  await openTab(page, 'Records');
+  await getTab(page, 'Records').click();
 
   await page.getByRole('searchbox').fill('xk-9');
 
@@ -82,7 +79,7 @@ test("Home finds a record by its equipment's edited serial number", async ({
 
 test('the form asks before it discards typed text', async ({ page }) => {
   await openApp(page);
-  await openTab(page, 'Equipment');
+  await getTab(page, 'Equipment').click();
   await getButton(page, 'New Equipment').click();
   await getTextbox(page, 'Location').fill('Basement');
 
@@ -97,7 +94,7 @@ test("picking a customer's equipment limits the picker to that customer", async 
 }) => {
   await openApp(page, { sampleData: '1', purchase: 'owned' });
   await createEquipment(page, 'Boiler 1');
-  await openTab(page, 'Records');
+  await getTab(page, 'Records').click();
   await startRecord(page);
 
   await getButton(page, 'Equipment').click();
@@ -114,7 +111,7 @@ test('Equipment Detail lists its records in order and their readings by quantity
   page,
 }) => {
   await openApp(page, { sampleData: '1' });
-  await openTab(page, 'Equipment');
+  await getTab(page, 'Equipment').click();
   await getCard(page, 'Distribution board B').click();
 
   await expect(getCard(page, 'Distribution board B')).toHaveText([
@@ -123,7 +120,7 @@ test('Equipment Detail lists its records in order and their readings by quantity
     /Panel B inspection/,
   ]);
 
-  await openTab(page, 'Measurements');
+  await getTab(page, 'Measurements').click();
   await expect(
     page.getByRole('img', {
       name: 'Chart of L2 terminal temperature over time',

@@ -13,12 +13,11 @@ import {
   addActionRow,
   addMeasurementRow,
   chooseMenuItem,
-  getButton,
-  getTextbox,
   reopenRecord,
   startRecord,
   waitUntilSaved,
 } from './support/editor';
+import { getButton, getTextbox } from './support/locators';
 import {
   createPhotoFiles,
   getPhotoTile,

@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 import { expect, loadTranslator, openApp, restartApp, test } from './support';
-import { getButton, getTextbox } from './support/editor';
+import { getButton, getCard, getTextbox } from './support/locators';
 import {
   createPhotoFiles,
   getPhotoTile,
   importFromLibrary,
 } from './support/photos';
-import { createRecord, getCard } from './support/records';
+import { createRecord } from './support/records';
 
 function chooseSeverity(page: Page, name: string) {
   return page.getByRole('radio', { name, exact: true }).click();

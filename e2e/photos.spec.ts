@@ -12,7 +12,8 @@ import {
   setControls,
   test,
 } from './support';
-import { getButton, getTextbox, startRecord } from './support/editor';
+import { startRecord } from './support/editor';
+import { getButton, getTextbox } from './support/locators';
 import {
   createPhotoFiles,
   getPhotoTile,

@@ -12,7 +12,8 @@ import {
   test,
   type Controls,
 } from './support';
-import { getButton, startRecord } from './support/editor';
+import { startRecord } from './support/editor';
+import { getButton } from './support/locators';
 import {
   createPhotoFiles,
   getPhotoTile,

@@ -12,12 +12,11 @@ import {
   test,
   type Controls,
 } from './support';
-import { getButton, getTextbox, startRecord } from './support/editor';
+import { startRecord } from './support/editor';
+import { getButton, getRow, getTab, getTextbox } from './support/locators';
 import {
   addLogo,
   exportOpenRecord,
-  getRow,
-  getTab,
   openBusinessProfile,
   openUpgrade,
 } from './support/pro';

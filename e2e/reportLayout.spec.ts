@@ -10,7 +10,8 @@ import {
   test,
 } from './support';
 import { dragThrough, openAnnotator } from './support/drawing';
-import { getButton, getTextbox, startRecord } from './support/editor';
+import { startRecord } from './support/editor';
+import { getButton, getTextbox } from './support/locators';
 import { getPhotoTile, importFromLibrary } from './support/photos';
 import { approveAndExport, chooseReportOption } from './support/reports';
 import { loadTranslator } from './support/translator';

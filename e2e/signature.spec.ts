@@ -10,7 +10,8 @@ import {
 } from './support';
 import { exportPdf } from './support/annotator';
 import { drawSignature } from './support/drawing';
-import { getButton, getTextbox, startRecord } from './support/editor';
+import { startRecord } from './support/editor';
+import { getButton, getTextbox } from './support/locators';
 
 const STALE_TEXT = 'Signed before later changes';
 

@@ -13,9 +13,9 @@ import {
   type NamedFile,
 } from './support';
 import { drawSignature } from './support/drawing';
-import { getButton, getTextbox } from './support/editor';
+import { getButton, getCard, getTextbox } from './support/locators';
 import { getPhotoTile, importFromLibrary } from './support/photos';
-import { createRecord, getCard } from './support/records';
+import { createRecord } from './support/records';
 
 const LARGE_VISIT_TIMEOUT_MS = 900_000;
 

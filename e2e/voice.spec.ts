@@ -12,12 +12,8 @@ import {
   test,
   type Controls,
 } from './support';
-import {
-  getButton,
-  getTextbox,
-  reopenRecord,
-  startRecord,
-} from './support/editor';
+import { reopenRecord, startRecord } from './support/editor';
+import { getButton, getTextbox } from './support/locators';
 import { approveAndExport } from './support/reports';
 
 let t: TFunction;

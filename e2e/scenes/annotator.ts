@@ -1,14 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { Scene } from '../support';
-import {
-  corruptAnnotations,
-  dragThrough,
-  openAnnotator,
-  openSampleRecord,
-  tapAt,
-} from '../support/drawing';
-import { getButton } from '../support/editor';
+import { corruptRows } from '../support/database';
+import { dragThrough, openAnnotator, tapAt } from '../support/drawing';
+import { getButton } from '../support/locators';
+import { openSampleRecord } from '../support/records';
 
 const controls = { sampleData: '1' } as const;
 
@@ -59,7 +55,7 @@ export const scenes: Scene[] = [
     name: 'unreadable',
     controls,
     async run(page, t) {
-      await corruptAnnotations(page);
+      await corruptRows(page, 'photoAnnotations');
       await openSample(page, t);
     },
   },

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { setControls, type Scene } from '../support';
-import { getButton, getTextbox, startRecord } from '../support/editor';
-import { getRow, getTab, openWorkspace, PRO_SAMPLES } from '../support/pro';
+import { startRecord } from '../support/editor';
+import { getButton, getRow, getTab, getTextbox } from '../support/locators';
+import { openWorkspace, PRO_SAMPLES } from '../support/pro';
 
 const CUSTOMER_NAME = 'Harbour Bakery';
 

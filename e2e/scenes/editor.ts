@@ -5,12 +5,11 @@ import {
   addActionRow,
   addMeasurementRow,
   chooseMenuItem,
-  getButton,
-  getTextbox,
   reopenRecord,
   startRecord,
   waitUntilSaved,
 } from '../support/editor';
+import { getButton, getTextbox } from '../support/locators';
 
 async function scrollToCenter(locator: Locator): Promise<void> {
   await locator.evaluate(element =>

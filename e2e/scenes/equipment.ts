@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { Scene } from '../support';
+import { getTextbox } from '../support/locators';
 
 const controls = { sampleData: '1' } as const;
 
@@ -16,9 +17,7 @@ async function openDetail(page: Page, t: TFunction) {
 async function submitForm(page: Page, t: TFunction, name: string) {
   await openList(page, t);
   await page.getByRole('button', { name: t('equipment.create') }).click();
-  await page
-    .getByRole('textbox', { name: t('equipment.fields.name'), exact: true })
-    .fill(name);
+  await getTextbox(page, t('equipment.fields.name')).fill(name);
   await page.getByRole('button', { name: t('common.save') }).click();
 }
 

@@ -1,10 +1,5 @@
-import initSqlJs from 'sql.js';
-import {
-  readStoredFiles,
-  replaceStoredFile,
-  restartApp,
-  type Scene,
-} from '../support';
+import type { Scene } from '../support';
+import { corruptRows } from '../support/database';
 
 const controls = { sampleData: '1' } as const;
 
@@ -43,12 +38,7 @@ export const scenes: Scene[] = [
     name: 'unreadable',
     controls,
     async run(page, t) {
-      const files = await readStoredFiles(page);
-      const file = files.find(({ path }) => path.startsWith('/databases'))!;
-      const database = new (await initSqlJs()).Database(file.bytes);
-      database.run("UPDATE records SET payload = 'AAAA' WHERE sequence = 5");
-      await replaceStoredFile(page, file.path, database.export());
-      await restartApp(page);
+      await corruptRows(page, 'records', 'sequence = 5');
       await page.getByText(t('home.unreadable.record')).waitFor();
     },
   },

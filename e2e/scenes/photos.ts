@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { setControls, type Scene } from '../support';
-import { getButton, startRecord } from '../support/editor';
+import { startRecord } from '../support/editor';
+import { getButton } from '../support/locators';
 import {
   createPhotoFiles,
   getPhotoTile,
@@ -10,16 +11,17 @@ import {
   startFollowUp,
   takePhoto,
 } from '../support/photos';
+import { openSampleRecord } from '../support/records';
 
 const controls = { sampleData: '1' } as const;
 
-async function openSampleRecord(page: Page, t: TFunction) {
-  await page.getByRole('button', { name: /Panel B inspection/ }).click();
+async function openSamplePhotos(page: Page, t: TFunction) {
+  await openSampleRecord(page);
   await getPhotoTile(page, t, 2).locator('img').waitFor({ state: 'attached' });
 }
 
 async function openViewer(page: Page, t: TFunction) {
-  await openSampleRecord(page, t);
+  await openSamplePhotos(page, t);
   await getPhotoTile(page, t, 1).click();
   await page
     .getByRole('img', { name: t('photos.viewer.annotated') })
@@ -33,7 +35,7 @@ async function openNewCamera(page: Page, t: TFunction) {
 }
 
 async function openRetakeCamera(page: Page, t: TFunction) {
-  await openSampleRecord(page, t);
+  await openSamplePhotos(page, t);
   await startFollowUp(page, t);
   await getButton(page, t('photos.earlier.retakeLabel', { number: 1 })).click();
   await page.getByRole('img', { name: t('camera.overlay') }).waitFor();
@@ -72,7 +74,7 @@ export const scenes: Scene[] = [
     name: 'reorder',
     controls,
     async run(page, t) {
-      await openSampleRecord(page, t);
+      await openSamplePhotos(page, t);
       await getButton(page, t('photos.reorder.action')).click();
     },
   },

@@ -1,12 +1,6 @@
 import type { Controls, Scene } from '../support';
-import { getButton, getTextbox } from '../support/editor';
-import {
-  addLogo,
-  getRow,
-  getTab,
-  openBusinessProfile,
-  openUpgrade,
-} from '../support/pro';
+import { getButton, getRow, getTab, getTextbox } from '../support/locators';
+import { addLogo, openBusinessProfile, openUpgrade } from '../support/pro';
 
 function createPurchaseScene(
   name: string,

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { Scene } from '../support';
-import { openSampleRecord } from '../support/drawing';
-import { getButton } from '../support/editor';
-import { getTab, PRO_SAMPLES } from '../support/pro';
+import { getButton, getTab } from '../support/locators';
+import { PRO_SAMPLES } from '../support/pro';
+import { openSampleRecord } from '../support/records';
 import {
   approveReport,
   chooseReportOption,

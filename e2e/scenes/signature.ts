@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { Scene } from '../support';
-import { drawSignature, openSampleRecord } from '../support/drawing';
+import { drawSignature } from '../support/drawing';
+import { getButton, getTextbox } from '../support/locators';
+import { openSampleRecord } from '../support/records';
 
 const controls = { sampleData: '1' } as const;
 
@@ -16,9 +18,7 @@ export const scenes: Scene[] = [
     controls,
     async run(page, t) {
       await openPad(page, t);
-      await page
-        .getByRole('textbox', { name: t('signature.pad.name'), exact: true })
-        .fill('Jon Berg');
+      await getTextbox(page, t('signature.pad.name')).fill('Jon Berg');
       await drawSignature(
         page.getByRole('img', { name: t('signature.pad.label'), exact: true }),
       );
@@ -29,9 +29,7 @@ export const scenes: Scene[] = [
     controls,
     async run(page, t) {
       await openPad(page, t);
-      await page
-        .getByRole('button', { name: t('common.save'), exact: true })
-        .click();
+      await getButton(page, t('common.save')).click();
     },
   },
   {

@@ -1,16 +1,13 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { Scene } from '../support';
+import { getButton } from '../support/locators';
 
 const controls = { sampleData: '1' } as const;
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function selectRecords(page: Page, t: TFunction) {
   await page.getByRole('tab', { name: t('shell.tabs.records') }).click();
-  await pressButton(page, t('visit.selection.start'));
+  await getButton(page, t('visit.selection.start')).click();
   for (const name of [/Panel B inspection/, /Compressor pressure drop/]) {
     await page.getByRole('checkbox', { name }).click();
   }
@@ -18,7 +15,7 @@ async function selectRecords(page: Page, t: TFunction) {
 
 async function openEditor(page: Page, t: TFunction) {
   await selectRecords(page, t);
-  await pressButton(page, t('visit.selection.create'));
+  await getButton(page, t('visit.selection.create')).click();
   await page.getByRole('button', { name: /Panel B inspection/ }).waitFor();
 }
 
@@ -41,7 +38,7 @@ export const scenes: Scene[] = [
     controls,
     async run(page, t) {
       await openEditor(page, t);
-      await pressButton(page, t('visit.records.add'));
+      await getButton(page, t('visit.records.add')).click();
       await page.getByRole('checkbox', { name: /Main feeder/ }).click();
     },
   },
@@ -50,13 +47,13 @@ export const scenes: Scene[] = [
     controls,
     async run(page, t) {
       await openEditor(page, t);
-      await pressButton(page, t('common.back'));
-      await pressButton(page, t('visit.list.title'));
+      await getButton(page, t('common.back')).click();
+      await getButton(page, t('visit.list.title')).click();
     },
   },
   {
     name: 'list-empty',
     controls,
-    run: (page, t) => pressButton(page, t('visit.list.title')),
+    run: (page, t) => getButton(page, t('visit.list.title')).click(),
   },
 ];

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { DICTATED_TEXT, expect, setControls, type Scene } from '../support';
-import { getButton, getTextbox, startRecord } from '../support/editor';
+import { startRecord } from '../support/editor';
+import { getButton, getTextbox } from '../support/locators';
 
 async function openRecorder(page: Page, t: TFunction): Promise<void> {
   await startRecord(page, t);

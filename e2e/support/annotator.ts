@@ -9,8 +9,9 @@ import {
 import { findPixelBounds, isRed } from '../../test/pixelBounds';
 import { openApp } from './app';
 import { dragThrough, openAnnotator } from './drawing';
-import { getButton, getTextbox, startRecord } from './editor';
+import { startRecord } from './editor';
 import { catchDownload, chooseFiles } from './files';
+import { getButton, getTextbox } from './locators';
 import { readPdfJpegs } from './pdf';
 
 export const GRAY_PHOTO = { width: 900, height: 1200, background: COLORS.gray };
@@ -19,7 +20,10 @@ export const SECRET_PHOTO = {
   blocks: [{ x: 360, y: 500, width: 180, height: 200, fill: COLORS.red }],
 };
 
-export async function createRecord(page: Page, photos: JpegOptions[]) {
+export async function createRecordWithPhotos(
+  page: Page,
+  photos: JpegOptions[],
+) {
   await openApp(page);
   await startRecord(page);
   await getTextbox(page, 'Title').fill('Panel B inspection');
@@ -35,7 +39,7 @@ export async function createRecord(page: Page, photos: JpegOptions[]) {
 }
 
 export async function annotateNewRecord(page: Page, ...photos: JpegOptions[]) {
-  await createRecord(page, photos);
+  await createRecordWithPhotos(page, photos);
   return openAnnotator(page);
 }
 

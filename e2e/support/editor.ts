@@ -1,13 +1,6 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getTextbox(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true });
-}
+import { getButton, getTextbox } from './locators';
 
 /** Opens the editor on a new record. Without `t` the labels are English. */
 export async function startRecord(page: Page, t?: TFunction): Promise<void> {

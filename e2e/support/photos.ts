@@ -1,8 +1,9 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { createJpeg } from '../../test/images';
-import { getButton } from './editor';
+import { chooseMenuItem } from './editor';
 import { chooseFiles, type NamedFile } from './files';
+import { getButton } from './locators';
 
 /** Small JPEGs with red and green above blue and yellow. */
 export async function createPhotoFiles(
@@ -52,11 +53,7 @@ export function getPhotoTile(
 
 /** From the editor of a record that has photos. */
 export async function startFollowUp(page: Page, t: TFunction): Promise<void> {
-  await getButton(page, t('common.moreOptions')).click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: t('editor.followUp.create') })
-    .click();
+  await chooseMenuItem(page, t, t('editor.followUp.create'));
   await getButton(
     page,
     t('photos.earlier.retakeLabel', { number: 1 }),

@@ -1,20 +1,10 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { COLORS, createPng } from '../../test/images';
-import { getButton } from './editor';
 import { catchDownload, chooseFiles } from './files';
+import { getButton, getRow, getTab } from './locators';
 
 export const PRO_SAMPLES = { sampleData: '1', purchase: 'owned' } as const;
-
-export function getTab(page: Page, name: string): Locator {
-  return page.getByRole('tab', { name, exact: true });
-}
-
-/** A card or row whose accessible name starts with `title`. */
-export function getRow(page: Page, title: string): Locator {
-  const escapedTitle = title.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
-  return page.getByRole('button', { name: new RegExp(`^${escapedTitle}`) });
-}
 
 export async function openUpgrade(page: Page, t: TFunction): Promise<void> {
   await getTab(page, t('shell.tabs.settings')).click();

@@ -1,10 +1,6 @@
-import type { Locator, Page } from '@playwright/test';
-import { getButton, getTextbox, startRecord } from './editor';
-
-/** A card of a record, equipment or visit report list. */
-export function getCard(page: Page, text: string): Locator {
-  return page.getByRole('button').filter({ hasText: text });
-}
+import type { Page } from '@playwright/test';
+import { startRecord } from './editor';
+import { getButton, getCard, getTextbox } from './locators';
 
 /** From a list with New Record, and back to it. */
 export async function createRecord(
@@ -17,4 +13,11 @@ export async function createRecord(
   await editRecord?.();
   await getButton(page, 'Back').click();
   await getCard(page, title).waitFor();
+}
+
+export async function openSampleRecord(page: Page) {
+  await page
+    .getByRole('button', { name: /Panel B inspection/ })
+    .first()
+    .click();
 }

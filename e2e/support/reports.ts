@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import { getButton } from './editor';
 import { catchDownload, type NamedFile } from './files';
+import { getButton } from './locators';
 
 export const RENDER_TIMEOUT_MS = 120_000;
 
