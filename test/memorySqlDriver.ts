@@ -33,10 +33,17 @@ export async function createMemorySqlDriver(
   const sqlJs = await initSqlJs();
   const databases = new Map<string, Database>();
 
+  /** Avoids sql.js's journal files and locks, which JavaScript emulates slowly. */
+  function createDatabase(): Database {
+    return new sqlJs.Database().run(
+      'PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE',
+    );
+  }
+
   const driver: MemorySqlDriver = {
     statementCount: 0,
     async open(databaseName) {
-      const database = databases.get(databaseName) ?? new sqlJs.Database();
+      const database = databases.get(databaseName) ?? createDatabase();
       databases.set(databaseName, database);
       rollBackOpenTransaction(database);
       return createSqlJsConnection(database, controls, {

@@ -1,4 +1,4 @@
-import type { Database } from 'sql.js';
+import type { Database, Statement } from 'sql.js';
 import type {
   SqlConnection,
   SqlRow,
@@ -8,6 +8,7 @@ import type { DeviceControlStore } from './deviceControls';
 import { assertStorageAvailable } from './deviceFakes';
 
 const MAX_PARAMETER_COUNT = 999;
+const STATEMENT_CACHE_SIZE = 25;
 
 /** Syntax that sql.js accepts and SQLite 3.9 or the phone's driver does not. */
 const UNSUPPORTED_SYNTAX = {
@@ -36,27 +37,41 @@ function convertParameters(sql: string, parameters: SqlValue[]): SqlValue[] {
   return parameters.map(String);
 }
 
-function runStatement(
-  database: Database,
-  sql: string,
-  parameters: SqlValue[],
-): SqlRow[] {
+function compileStatement(database: Database, sql: string): Statement {
   for (const [feature, pattern] of Object.entries(UNSUPPORTED_SYNTAX)) {
     if (pattern.test(sql)) {
       throw new Error(`Phones do not support ${feature}: ${sql}`);
     }
   }
-  const boundValues = convertParameters(sql, parameters);
-  const statement = database.prepare(sql);
+  return database.prepare(sql);
+}
+
+/** Reuses compiled statements, as Android's SQLiteConnection does. */
+function createStatementCache(database: Database): (sql: string) => Statement {
+  const statements = new Map<string, Statement>();
+  return sql => {
+    const statement = statements.get(sql) ?? compileStatement(database, sql);
+    statements.delete(sql);
+    statements.set(sql, statement);
+    if (statements.size > STATEMENT_CACHE_SIZE) {
+      const [[oldestSql, oldestStatement]] = statements;
+      statements.delete(oldestSql);
+      oldestStatement.free();
+    }
+    return statement;
+  };
+}
+
+function runStatement(statement: Statement, values: SqlValue[]): SqlRow[] {
   try {
-    statement.bind(boundValues);
+    statement.bind(values);
     const rows: SqlRow[] = [];
     while (statement.step()) {
       rows.push(statement.getAsObject() as SqlRow);
     }
     return rows;
   } finally {
-    statement.free();
+    statement.reset();
   }
 }
 
@@ -72,6 +87,7 @@ export function createSqlJsConnection(
   controls: DeviceControlStore,
   listener: ConnectionListener,
 ): SqlConnection {
+  const getStatement = createStatementCache(database);
   let isOpen = true;
   let isInTransaction = false;
 
@@ -84,7 +100,10 @@ export function createSqlJsConnection(
       if (/^\s*(INSERT|REPLACE|UPDATE)\b/i.test(sql)) {
         assertStorageAvailable(controls);
       }
-      const rows = runStatement(database, sql, parameters);
+      const rows = runStatement(
+        getStatement(sql),
+        convertParameters(sql, parameters),
+      );
       if (/^\s*BEGIN\b/i.test(sql)) {
         isInTransaction = true;
       } else if (/^\s*(COMMIT|END|ROLLBACK(?!\s+TO\b))\b/i.test(sql)) {

@@ -70,8 +70,12 @@ export class RowReader {
         FROM ${table.name} WHERE ${column} = ?`;
     });
     const rows = await this.execute(
-      `${selects.join(' UNION ALL ')} ORDER BY sequence`,
+      selects.join(' UNION ALL '),
       entries.map(() => id),
+    );
+    // ORDER BY would make the compound statement much slower to compile.
+    rows.sort(
+      (first, second) => Number(first.sequence) - Number(second.sequence),
     );
 
     const result: Record<string, StoredRow<Entity>[]> = {};
