@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import type { Services } from '../src/services';
 
 /** After a `death`, every later operation fails too, until the restart. */
-export type FaultKind = 'error' | 'death';
+type FaultKind = 'error' | 'death';
 
 export interface FaultInjector {
   /** The same device, seen through a process that can fail. */

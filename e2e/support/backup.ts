@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { catchDownload, chooseFiles, type NamedFile } from './files';
 
-export const BACKUP_PASSWORD = 'correct horse';
+const BACKUP_PASSWORD = 'correct horse';
 
 export async function openBackupScreen(
   page: Page,

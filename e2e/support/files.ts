@@ -96,12 +96,3 @@ export async function replaceStoredFile(
     },
   );
 }
-
-/** Deletes the device key, as a transfer to another phone does. */
-export async function clearKeychain(page: Page): Promise<void> {
-  await page.evaluate(() =>
-    Object.keys(localStorage)
-      .filter(key => key.startsWith('keychain/'))
-      .forEach(key => localStorage.removeItem(key)),
-  );
-}

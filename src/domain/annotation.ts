@@ -11,7 +11,7 @@ export const ANNOTATION_KINDS = [
   'mask',
 ] as const;
 
-export const annotationSchema = z.object({
+const annotationSchema = z.object({
   id: idSchema,
   kind: z.enum(ANNOTATION_KINDS),
   /**
@@ -38,7 +38,6 @@ export const photoAnnotationsSchema = z.object({
 
 export type Annotation = z.infer<typeof annotationSchema>;
 export type AnnotationKind = Annotation['kind'];
-export type PhotoAnnotations = z.infer<typeof photoAnnotationsSchema>;
 
 /** The canonical form that a photo's `annotationsHash` covers. */
 export function serializeAnnotations(annotations: Annotation[]): string {

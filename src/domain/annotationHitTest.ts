@@ -13,7 +13,7 @@ import {
   type Rect,
 } from './annotationGeometry';
 
-export function getBounds(annotation: Annotation, surface: EditSurface): Rect {
+function getBounds(annotation: Annotation, surface: EditSurface): Rect {
   if (isLabelKind(annotation.kind)) {
     return surface.getLabelRect(annotation);
   }

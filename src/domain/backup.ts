@@ -6,7 +6,7 @@ import type { Settings } from './settings';
 import { isReadable, type StoredRow } from './storedRow';
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const REMINDER_DAY_COUNT = 14;
+const REMINDER_DAY_COUNT = 14;
 const DAY_MS = 86_400_000;
 
 /** Keyboards differ in how they compose accents and in character width. */

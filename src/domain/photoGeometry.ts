@@ -5,7 +5,7 @@ export interface Size {
   height: number;
 }
 
-export const WORKING_LONG_EDGE = 2048;
+const WORKING_LONG_EDGE = 2048;
 
 /** Scales `size` down to `longEdge`; a smaller size is kept. */
 export function fitLongEdge({ width, height }: Size, longEdge: number): Size {

@@ -80,7 +80,7 @@ export function getNextStatuses(status: Status): readonly Status[] {
   return NEXT_STATUSES[status];
 }
 
-export function isCompleted(status: Status): boolean {
+function isCompleted(status: Status): boolean {
   return status === 'resolved' || status === 'closed';
 }
 

@@ -24,10 +24,7 @@ export interface RecordParts extends SubjectChildren {
   actions: RecommendedAction[];
 }
 
-export type PreviousRecord = Pick<
-  RecordParts,
-  'record' | 'photos' | 'measurements'
->;
+type PreviousRecord = Pick<RecordParts, 'record' | 'photos' | 'measurements'>;
 
 export interface RecordDetail extends RecordParts {
   kind: 'record';

@@ -12,7 +12,7 @@ export const SIGNER_ROLES = ['technician', 'customer'] as const;
 export const SIGNATURE_VIEW_BOX = { width: 600, height: 300 } as const;
 
 /** Keeps a signature's row far below Android's 2 MB read limit. */
-export const MAX_STROKES_LENGTH = 200_000;
+const MAX_STROKES_LENGTH = 200_000;
 
 export const signatureFieldsSchema = z.object({
   signerName: requiredTextSchema,

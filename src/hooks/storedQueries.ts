@@ -9,7 +9,7 @@ import {
   type ListRows,
 } from '../usecases/lists/loadList';
 
-export type StoredQueryMeta = { tables?: readonly TableName[] };
+type StoredQueryMeta = { tables?: readonly TableName[] };
 
 /** Autosave updates one row many times, so its index is tried before a scan. */
 const lastUpdatedIndexes = new WeakMap<Entity[], number>();

@@ -7,12 +7,12 @@ import { getSubjectRecords, type SubjectDetail } from '../domain/visitDetail';
 import { isProActive, readBusinessProfile } from '../repositories/singletons';
 import { tables } from '../repositories/tables';
 
-export type PrintedCustomer = Pick<
+type PrintedCustomer = Pick<
   Customer,
   'name' | 'contactName' | 'address' | 'phone' | 'email'
 >;
 
-export type PrintedEquipment = Pick<
+type PrintedEquipment = Pick<
   Equipment,
   'name' | 'type' | 'manufacturer' | 'model' | 'serial' | 'locationText'
 >;

@@ -32,7 +32,7 @@ export interface PhotoContent {
   before: PhotoContent | null;
 }
 
-export interface MeasurementContent extends Measurement {
+interface MeasurementContent extends Measurement {
   previousValue: MeasuredValue | null;
 }
 

@@ -10,7 +10,7 @@ import { isStorageLow } from '../../usecases/storage/isStorageLow';
 import { useConfirm, useShowError } from '../ui';
 import { useLowStorageText } from './useLowStorageText';
 
-export type ImportSource = 'library' | 'files';
+type ImportSource = 'library' | 'files';
 
 export interface PhotoImport {
   /** Null while no import is running. */

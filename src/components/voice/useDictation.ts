@@ -12,7 +12,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useServices } from '../../hooks/useServices';
 import type { DictationFailure } from '../../services/speechRecognizer';
 
-export type DictationProblem = DictationFailure | 'tooLong';
+type DictationProblem = DictationFailure | 'tooLong';
 
 interface DictationSession {
   /** The text without the utterance in progress. */

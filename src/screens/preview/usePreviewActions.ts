@@ -10,7 +10,7 @@ import {
 } from '../../usecases/reports/deliverReport';
 import type { ReportPreviewController } from './useReportPreview';
 
-export type PreviewAction = 'approve' | 'export' | 'share';
+type PreviewAction = 'approve' | 'export' | 'share';
 
 export interface PreviewActions {
   runningAction: PreviewAction | null;

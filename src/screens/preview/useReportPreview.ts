@@ -11,7 +11,7 @@ import {
   type ReportPreview,
 } from '../../usecases/reports/loadReportPreview';
 
-export type PreviewState =
+type PreviewState =
   | { phase: 'loading'; progress: number }
   | { phase: 'failed'; step: 'save' | 'render' | 'view'; error: unknown }
   | { phase: 'ready'; preview: ReportPreview; isOnScreen: boolean };

@@ -7,7 +7,7 @@ import type { VisitReport } from '../../domain/visitReport';
 import { tables } from '../../repositories/tables';
 import type { AppContext } from '../appContext';
 
-export interface ListEntities {
+interface ListEntities {
   records: FieldRecord;
   equipment: Equipment;
   customers: Customer;
