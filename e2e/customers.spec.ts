@@ -10,7 +10,8 @@ import {
 } from './support';
 import { startRecord } from './support/editor';
 import { getButton, getRow, getTab, getTextbox } from './support/locators';
-import { exportOpenRecord, openWorkspace, PRO_SAMPLES } from './support/pro';
+import { openWorkspace, PRO_SAMPLES } from './support/pro';
+import { exportOpenRecord } from './support/reports';
 
 let t: TFunction;
 

@@ -47,7 +47,7 @@ test('acceptance 2: a record with 2 photos and severity high appears on Home wit
   await expect(card.getByText('High', { exact: true })).toBeVisible();
 });
 
-test('search ignores case, accents and word order, and offers a way back', async ({
+test('search ignores case, accents and word order, and can be cleared', async ({
   page,
 }) => {
   await openApp(page);

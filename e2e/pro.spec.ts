@@ -14,12 +14,8 @@ import {
 } from './support';
 import { startRecord } from './support/editor';
 import { getButton, getRow, getTab, getTextbox } from './support/locators';
-import {
-  addLogo,
-  exportOpenRecord,
-  openBusinessProfile,
-  openUpgrade,
-} from './support/pro';
+import { addLogo, openBusinessProfile, openUpgrade } from './support/pro';
+import { exportOpenRecord } from './support/reports';
 
 let t: TFunction;
 

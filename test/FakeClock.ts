@@ -1,6 +1,6 @@
 import type { Clock } from '../src/services/device';
 
-/** Stands still until it is set or advanced. */
+/** Its time changes only when it is set or advanced. */
 export class FakeClock implements Clock {
   private time = Date.parse('2027-01-11T09:00:00.000Z');
 

@@ -82,7 +82,7 @@ async function runWithFault(prepareOperation, kind, successCount) {
   );
   const oldState = await readStoredState(context);
 
-  injector.arm(kind, successCount);
+  injector.scheduleFault(kind, successCount);
   const hasSucceeded = await runOperation().then(
     () => true,
     () => false,

@@ -8,7 +8,7 @@ export interface FaultInjector {
   /** The same device, seen through a process that can fail. */
   services: Services;
   /** Fails the operation that comes after `successCount` further ones. */
-  arm(kind: FaultKind, successCount: number): void;
+  scheduleFault(kind: FaultKind, successCount: number): void;
   hasFailed(): boolean;
 }
 
@@ -52,7 +52,7 @@ export function createFaultInjector(device: Services): FaultInjector {
         open: async (name: string) => wrapMethods(await open(name)),
       }),
     },
-    arm(kind, successCount) {
+    scheduleFault(kind, successCount) {
       fault = { kind, remainingCount: successCount };
     },
     hasFailed: () => hasFailed,

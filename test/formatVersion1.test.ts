@@ -36,7 +36,7 @@ async function openStoredFixture() {
   return createTestContext(services);
 }
 
-it('opens version 1 storage whole', async () => {
+it('opens every row and file of version 1 storage', async () => {
   expect(await readStoredState(await openStoredFixture())).toEqual(
     expectedState,
   );
@@ -56,7 +56,7 @@ it('keeps version 1 approvals current', async () => {
   ).resolves.toHaveLength(2);
 });
 
-it('restores a version 1 backup whole', async () => {
+it('restores every row and file of a version 1 backup', async () => {
   const context = await createTestContext();
   await restoreBackupBytes(context, readFixture('backup.findmark'));
   const { rows, files } = expectedState;

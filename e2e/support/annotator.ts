@@ -10,9 +10,10 @@ import { findPixelBounds, isRed } from '../../test/pixelBounds';
 import { openApp } from './app';
 import { dragThrough, openAnnotator } from './drawing';
 import { startRecord } from './editor';
-import { catchDownload, chooseFiles } from './files';
+import { chooseFiles } from './files';
 import { getButton, getTextbox } from './locators';
 import { readPdfJpegs } from './pdf';
+import { exportOpenRecord } from './reports';
 
 export const GRAY_PHOTO = { width: 900, height: 1200, background: COLORS.gray };
 export const SECRET_PHOTO = {
@@ -50,9 +51,7 @@ export async function saveAndReturnToEditor(page: Page) {
 }
 
 export async function exportPdf(page: Page) {
-  await getButton(page, 'Preview PDF').click();
-  await getButton(page, 'Approve').click();
-  const { bytes } = await catchDownload(getButton(page, 'Export'));
+  const bytes = await exportOpenRecord(page);
   await getButton(page, 'Back').click();
   return bytes;
 }

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { COLORS, createPng } from '../../test/images';
-import { catchDownload, chooseFiles } from './files';
+import { chooseFiles } from './files';
 import { getButton, getRow, getTab } from './locators';
 
 export const PRO_SAMPLES = { sampleData: '1', purchase: 'owned' } as const;
@@ -47,11 +47,4 @@ export async function addLogo(page: Page, t: TFunction): Promise<void> {
     { name: 'logo.png', bytes },
   ]);
   await getButton(page, t('pro.profile.removeLogo')).waitFor();
-}
-
-/** From the Record Editor, in English: previews, approves and exports. */
-export async function exportOpenRecord(page: Page): Promise<Uint8Array> {
-  await getButton(page, 'Preview PDF').click();
-  await getButton(page, 'Approve').click({ timeout: 120_000 });
-  return (await catchDownload(getButton(page, 'Export'))).bytes;
 }

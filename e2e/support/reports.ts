@@ -41,3 +41,10 @@ export async function chooseReportOption(
     .click();
   await getButton(page, t('common.done')).click();
 }
+
+/** From the Record Editor, in English: previews, approves and exports. */
+export async function exportOpenRecord(page: Page): Promise<Uint8Array> {
+  await getButton(page, 'Preview PDF').click();
+  await getButton(page, 'Approve').click({ timeout: RENDER_TIMEOUT_MS });
+  return (await catchDownload(getButton(page, 'Export'))).bytes;
+}

@@ -3,8 +3,8 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { Language } from '../../src/domain/languages';
-import { loadTranslator } from './translator';
 import { type Controls, launchApp, openApp } from './app';
+import { loadTranslator } from './translator';
 
 /** One state of one screen, for screenshots and the accessibility scan. */
 export interface Scene {
@@ -39,7 +39,7 @@ export function loadScenes(): Scene[] {
   });
 }
 
-/** Waits for PDF pages and thumbnails, and until the DOM stops changing or never will. */
+/** Waits for PDF pages and thumbnails, then until the DOM is idle or the timeout passes. */
 async function waitUntilSettled(page: Page): Promise<void> {
   await page.waitForFunction(
     () => !document.querySelector('.pdf-viewer:empty, .pdf-page:empty'),

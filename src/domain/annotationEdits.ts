@@ -21,7 +21,7 @@ export interface EditSurface {
   getLabelRect(label: Annotation): Rect;
 }
 
-/** A grip that resizes an annotation. */
+/** A control point that resizes an annotation. */
 export interface Handle extends Point {
   /** The indexes in `points` that follow it. Null scales a label. */
   pointIndexes: [x: number, y: number] | null;

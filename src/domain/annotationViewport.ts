@@ -77,7 +77,7 @@ export function toPhotoPoint(
   return { x: upright.x + size.width / 2, y: upright.y + size.height / 2 };
 }
 
-/** Zooms by `factor` and carries the photo's point under `from` to `to`. */
+/** Zooms by `factor` and moves the photo's point under `from` to `to`. */
 export function transformViewport(
   viewport: Viewport,
   layout: CanvasLayout,

@@ -63,7 +63,7 @@ describe.each(COMMITS)('the cached list after %s', (_, commit) => {
     expect(cachedRecords).toEqual(await loadList(context, 'records'));
   });
 
-  it('equals the stored list when the commit lands during the load', async () => {
+  it('equals the stored list when the commit completes during the load', async () => {
     commitDuringNextLoad(() => commit(middleId));
 
     expect(await getCachedRecords()).toEqual(
@@ -81,7 +81,7 @@ describe.each(COMMITS)('the cached list after %s', (_, commit) => {
   });
 });
 
-it('follows a commit that lands between the load and its caching', async () => {
+it('follows a commit that completes between the load and its caching', async () => {
   const { id } = await addRecord(context);
   const query = getListQuery(context, 'records');
 
@@ -139,7 +139,7 @@ it('lists an unreadable row in its own position', async () => {
   ]);
 });
 
-it('restarts a stored query when a commit lands during its first load', async () => {
+it('restarts a stored query when a commit completes during its first load', async () => {
   commitDuringNextLoad(() => addRecord(context, { title: 'Added' }));
   const observer = new QueryObserver(queryClient, {
     queryKey: ['page'],

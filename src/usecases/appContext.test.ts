@@ -102,7 +102,7 @@ it('recovers from a process death at any step of the first start', async () => {
   for (let successCount = 0, hasFailed = true; hasFailed; successCount += 1) {
     const device = await createTestServices();
     const injector = createFaultInjector(device);
-    injector.arm('death', successCount);
+    injector.scheduleFault('death', successCount);
     await openAppContext(injector.services).catch(() => undefined);
     hasFailed = injector.hasFailed();
 

@@ -72,7 +72,7 @@ export function RestoreFlow({
     };
   }, []);
 
-  async function restore(backup: OpenBackup): Promise<void> {
+  async function runRestore(backup: OpenBackup): Promise<void> {
     storage?.autosave.getState().flushInBackground();
     await task.run(options =>
       restoreBackup(services, storage?.context ?? null, backup, options),
@@ -106,7 +106,7 @@ export function RestoreFlow({
       return (
         <RestoreConfirmationDialog
           manifest={step.backup.manifest}
-          onConfirm={() => restore(step.backup).catch(handleError)}
+          onConfirm={() => runRestore(step.backup).catch(handleError)}
           onCancel={onClose}
         />
       );
@@ -130,7 +130,7 @@ export function RestoreFlow({
         </Dialog>
       );
     case 'restored':
-      // Every way out restarts: the open storage is no longer the active one.
+      // Every dismissal restarts: the open storage is no longer the active one.
       return (
         <Dialog
           title={t('backup.restore.done')}

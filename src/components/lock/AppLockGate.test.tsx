@@ -22,7 +22,7 @@ async function renderUnlockedApp() {
   return services;
 }
 
-async function spendTimeInBackground({ clock }, durationMs) {
+async function simulateBackgroundPeriod({ clock }, durationMs) {
   await changeAppState('background');
   clock.advanceTime(durationMs);
   await changeAppState('active');
@@ -37,7 +37,10 @@ it('hides the screens while the app is in the app switcher', async () => {
 });
 
 it('stays unlocked after less than a minute in the background', async () => {
-  await spendTimeInBackground(await renderUnlockedApp(), LOCK_TIMEOUT_MS - 1);
+  await simulateBackgroundPeriod(
+    await renderUnlockedApp(),
+    LOCK_TIMEOUT_MS - 1,
+  );
   expect(screen.getByText('Settings')).toBeVisible();
 });
 
@@ -45,13 +48,13 @@ it.each([
   ['a minute in the background', LOCK_TIMEOUT_MS],
   ['the clock was set back', -1],
 ])('locks after %s', async (_, durationMs) => {
-  await spendTimeInBackground(await renderUnlockedApp(), durationMs);
+  await simulateBackgroundPeriod(await renderUnlockedApp(), durationMs);
   expect(screen.getByText('Findmark is locked')).toBeVisible();
 });
 
 it('opens when the screen lock of the device was removed', async () => {
   const services = await renderUnlockedApp();
-  await spendTimeInBackground(services, LOCK_TIMEOUT_MS);
+  await simulateBackgroundPeriod(services, LOCK_TIMEOUT_MS);
   services.setControls({ deviceLock: 'unavailable' });
   fireEvent.press(screen.getByRole('button', { name: 'Unlock' }));
   expect(await screen.findByText('Settings')).toBeVisible();

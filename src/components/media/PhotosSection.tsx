@@ -37,7 +37,7 @@ export function PhotosSection({
   const remainingCount = getRemainingPhotoCount(photos);
   const unpairedPhotos = detail ? getUnpairedPhotos(detail) : [];
 
-  function handleAddPhoto(): void {
+  function chooseSource(): void {
     if (remainingCount === 0) {
       showError(createLimitError('photoLimit'));
     } else {
@@ -67,7 +67,7 @@ export function PhotosSection({
       }
     >
       <PhotoImportStatus photoImport={photoImport} />
-      <PhotoGrid detail={detail} onAddPhoto={handleAddPhoto} />
+      <PhotoGrid detail={detail} onAddPhoto={chooseSource} />
       {detail && <UnreadableItems detail={detail} tableName="photos" />}
       {unpairedPhotos.length > 0 && remainingCount > 0 && (
         <RetakeStrip

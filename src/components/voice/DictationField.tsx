@@ -33,7 +33,7 @@ export function DictationField({
   const isFocused = useRef(false);
   /** Null until the user has been in the field: speech is then appended. */
   const cursor = useRef<number | null>(null);
-  const { isSupported, isListening, problem, start, stop, cancel } =
+  const { isSupported, isListening, failure, start, stop, cancel } =
     useDictation(maxLength, result => {
       cursor.current = result.cursor;
       onChangeText(result.text);
@@ -54,7 +54,7 @@ export function DictationField({
         maxLength={maxLength}
         multiline
         error={
-          problem === 'tooLong'
+          failure === 'tooLong'
             ? t('common.validation.maxLength', {
                 max: formatInteger(maxLength),
               })
@@ -87,12 +87,12 @@ export function DictationField({
           {extraActions}
         </ChipRow>
       )}
-      {problem !== null && problem !== 'tooLong' && (
+      {failure !== null && failure !== 'tooLong' && (
         <Banner
           variant="error"
-          message={t(`voice.dictation.${problem}`)}
+          message={t(`voice.dictation.${failure}`)}
           action={
-            problem === 'permissionDenied'
+            failure === 'permissionDenied'
               ? {
                   label: t('common.openSettings'),
                   onPress: () => permissions.openSettings(),

@@ -12,7 +12,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useServices } from '../../hooks/useServices';
 import type { DictationFailure } from '../../services/speechRecognizer';
 
-type DictationProblem = DictationFailure | 'tooLong';
+type DictationFailure = DictationFailure | 'tooLong';
 
 interface DictationSession {
   /** The text without the utterance in progress. */
@@ -24,7 +24,7 @@ interface DictationSession {
 interface Dictation {
   isSupported: boolean;
   isListening: boolean;
-  problem: DictationProblem | null;
+  failure: DictationFailure | null;
   start(insertionPoint: TextWithCursor): void;
   /** The utterance in progress is still completed. */
   stop(): void;
@@ -49,7 +49,7 @@ export function useDictation(
     locale.getRegion(),
   );
   const [isListening, setIsListening] = useState(false);
-  const [problem, setProblem] = useState<DictationProblem | null>(null);
+  const [failure, setFailure] = useState<DictationFailure | null>(null);
   const activeSession = useRef<DictationSession | null>(null);
   const latestOnChange = useRef(onChange);
   useEffect(() => {
@@ -58,7 +58,7 @@ export function useDictation(
 
   function stop(): void {
     if (activeSession.current) {
-      speechRecognizer.stop().catch(() => setProblem('failed'));
+      speechRecognizer.stop().catch(() => setFailure('failed'));
     }
   }
 
@@ -68,7 +68,7 @@ export function useDictation(
       speechRecognizer.stop().catch(() => undefined);
     }
     setIsListening(false);
-    setProblem(null);
+    setFailure(null);
   }, [speechRecognizer]);
 
   // Frees the microphone before any other screen, such as the recorder, opens.
@@ -91,7 +91,7 @@ export function useDictation(
     const session = { base: insertionPoint, hasStarted: false };
     activeSession.current = session;
     setIsListening(true);
-    setProblem(null);
+    setFailure(null);
 
     function applySpeech(speech: string, isFinal: boolean): void {
       if (activeSession.current !== session) {
@@ -100,7 +100,7 @@ export function useDictation(
       const result = insertSpeech(session.base, speech, language);
       if (!fitsLength(result.text, maxLength)) {
         cancel();
-        setProblem('tooLong');
+        setFailure('tooLong');
         return;
       }
       latestOnChange.current(result);
@@ -113,7 +113,7 @@ export function useDictation(
       if (activeSession.current === session) {
         activeSession.current = null;
         setIsListening(false);
-        setProblem(failure);
+        setFailure(failure);
       }
     }
 
@@ -132,7 +132,7 @@ export function useDictation(
   return {
     isSupported: dictationLocale !== null,
     isListening,
-    problem,
+    failure,
     start,
     stop,
     cancel,

@@ -74,7 +74,7 @@ describe('drawing', () => {
     expect(editor.getPoints()).toEqual([[0.5, 0.5, 1, 0]]);
   });
 
-  it('draws no shape for a tap that slips', () => {
+  it('draws no shape for a tap that moves slightly', () => {
     const editor = createEditor('circle');
     editor.drag([100, 100], [103, 104]);
 

@@ -90,8 +90,8 @@ export function createPointerHandler({
     const candidates = isLabelKind(state.tool)
       ? annotations.filter(({ kind }) => kind !== 'highlight')
       : annotations;
-    const reach = isLabelKind(state.tool) ? tolerance / 2 : tolerance;
-    return findAnnotationAt(candidates, point, reach, surface);
+    const maxDistance = isLabelKind(state.tool) ? tolerance / 2 : tolerance;
+    return findAnnotationAt(candidates, point, maxDistance, surface);
   }
 
   function startDrag(input: PointerInput): Drag | null {
@@ -108,8 +108,8 @@ export function createPointerHandler({
 
     const selected = getSelected(state);
     if (selected) {
-      const reach = HANDLE_TOLERANCE * pixelsPerDp;
-      const handle = findHandleAt(selected, start, reach, surface);
+      const maxDistance = HANDLE_TOLERANCE * pixelsPerDp;
+      const handle = findHandleAt(selected, start, maxDistance, surface);
       if (handle) {
         return point =>
           resizeAnnotation(selected, handle, getOffset(point), surface);

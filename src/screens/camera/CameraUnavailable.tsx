@@ -15,7 +15,7 @@ interface CameraUnavailableProps {
   target: RecordTarget;
   detail: RecordDetail | null;
   reason: 'denied' | 'unavailable';
-  /** What can bring the camera back. */
+  /** The action that can make the camera available. */
   action: ButtonProps;
 }
 
@@ -30,7 +30,7 @@ export function CameraUnavailable({
   const photoImport = usePhotoImport(target);
   const remainingCount = getRemainingPhotoCount(detail?.photos ?? []);
 
-  async function handleImport(): Promise<void> {
+  async function importFromLibrary(): Promise<void> {
     const result = await photoImport.startImport('library', remainingCount);
     if (result?.failures.length === 0 && result.omittedCount === 0) {
       navigation.goBack();
@@ -53,7 +53,7 @@ export function CameraUnavailable({
             icon="images-outline"
             label={t('photos.import')}
             disabled={remainingCount === 0}
-            onPress={handleImport}
+            onPress={importFromLibrary}
           />
         </View>
       </EmptyState>

@@ -31,7 +31,7 @@ interface ViewfinderProps {
   overlayPhoto: Photo | null;
 }
 
-/** The live picture, with pinch to zoom and tap to focus. */
+/** The camera preview, with pinch to zoom and tap to focus. */
 export function Viewfinder({
   size,
   camera,

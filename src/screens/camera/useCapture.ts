@@ -33,7 +33,7 @@ export function useCapture(
 ): Capture {
   const { t } = useTranslation();
   const context = useAppContext();
-  const toaster = useToast();
+  const toast = useToast();
   const cameraRef = useRef<CameraHandle>(null);
   // A second press can arrive before the render that disables the shutter.
   const isRunning = useRef(false);
@@ -73,7 +73,7 @@ export function useCapture(
     }
   }
 
-  async function runExclusive(work: () => Promise<void>): Promise<void> {
+  async function runExclusively(work: () => Promise<void>): Promise<void> {
     if (isRunning.current) {
       return;
     }
@@ -82,7 +82,7 @@ export function useCapture(
     try {
       await work();
     } catch {
-      toaster.showError(t('camera.captureFailed'));
+      toast.showError(t('camera.captureFailed'));
     } finally {
       isRunning.current = false;
       setIsBusy(false);
@@ -95,13 +95,13 @@ export function useCapture(
     lastShot,
     failure,
     takePhoto: pairedPhotoId =>
-      runExclusive(async () => {
+      runExclusively(async () => {
         const bytes = await cameraRef.current?.capturePhoto();
         if (bytes) {
           await storeShot({ bytes, pairedPhotoId });
         }
       }),
-    retrySave: () => failure && runExclusive(() => storeShot(failure.shot)),
+    retrySave: () => failure && runExclusively(() => storeShot(failure.shot)),
     discardFailure: () => setFailure(null),
   };
 }

@@ -34,7 +34,7 @@ export function StatusChip({
   const showError = useShowError();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  async function offerToResolve(original: FieldRecord): Promise<void> {
+  async function confirmResolution(original: FieldRecord): Promise<void> {
     const { id, title } = original;
     const isConfirmed = await confirm({
       title: t('editor.followUp.resolveTitle'),
@@ -64,7 +64,7 @@ export function StatusChip({
       previous !== null &&
       getNextStatuses(previous.record.status).includes('resolved')
     ) {
-      await offerToResolve(previous.record);
+      await confirmResolution(previous.record);
     }
   }
 

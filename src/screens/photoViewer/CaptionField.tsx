@@ -6,7 +6,7 @@ import type { Photo } from '../../domain/photo';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useAutosave, useAutosavedValue } from '../../hooks/useAutosave';
 import { getErrorMessage } from '../../i18n';
-import { captionPhoto } from '../../usecases/photos/editPhoto';
+import { setPhotoCaption } from '../../usecases/photos/editPhoto';
 
 /** Give it `key={photo.id}`, because its autosave key must stay constant. */
 export function CaptionField({ photo }: { photo: Photo }): ReactElement {
@@ -16,7 +16,7 @@ export function CaptionField({ photo }: { photo: Photo }): ReactElement {
   const [caption, setCaption] = useAutosavedValue(
     `${photo.recordId}/caption/${photo.id}`,
     photo.caption,
-    value => captionPhoto(context, photo, value),
+    value => setPhotoCaption(context, photo, value),
   );
   return (
     <TextField

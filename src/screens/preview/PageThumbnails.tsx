@@ -5,19 +5,19 @@ import { Pressable, Text } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
 import { createThemedStyles, signatureColors, spacing } from '../../theme';
 
-/** Each picture is a native viewer, so later pages show only their number. */
-const MAX_PICTURE_COUNT = 12;
+/** Each thumbnail is a native viewer, so later pages show only their number. */
+const MAX_THUMBNAIL_COUNT = 12;
 const THUMBNAIL_HEIGHT = 64;
 
-interface PagePictureProps {
+interface PageThumbnailProps {
   path: string;
   pageNumber: number;
   onLoadEnd(pageNumber: number): void;
 }
 
 // Memoized because Android reloads the document whenever a prop changes.
-const PagePicture = memo(
-  ({ path, pageNumber, onLoadEnd }: PagePictureProps) => {
+const PageThumbnail = memo(
+  ({ path, pageNumber, onLoadEnd }: PageThumbnailProps) => {
     const { PdfThumbnail } = useServices();
     return (
       <PdfThumbnail
@@ -30,7 +30,7 @@ const PagePicture = memo(
 );
 
 interface PageThumbnailsProps {
-  /** Null until the main viewer has loaded, which the pictures must not delay. */
+  /** Null until the main viewer has loaded, which the thumbnails must not delay. */
   path: string | null;
   pageCount: number;
   /** A page's width divided by its height. */
@@ -54,7 +54,7 @@ export function PageThumbnails({
       setLoadedCount(current => Math.max(current, pageNumber)),
     [],
   );
-  const mountedCount = Math.min(loadedCount + 1, MAX_PICTURE_COUNT);
+  const mountedCount = Math.min(loadedCount + 1, MAX_THUMBNAIL_COUNT);
 
   return (
     <ScrollView
@@ -86,7 +86,7 @@ export function PageThumbnails({
               </Text>
               {path !== null && pageNumber <= mountedCount && (
                 <View style={StyleSheet.absoluteFill}>
-                  <PagePicture
+                  <PageThumbnail
                     path={path}
                     pageNumber={pageNumber}
                     onLoadEnd={markLoaded}

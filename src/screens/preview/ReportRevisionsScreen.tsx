@@ -86,7 +86,7 @@ export function ReportRevisionsScreen({
   const { t } = useTranslation();
   const context = useAppContext();
   const confirm = useConfirm();
-  const toaster = useToast();
+  const toast = useToast();
   const showError = useShowError();
   const { subject } = route.params;
   const query = useSubjectDetail(subject);
@@ -104,7 +104,7 @@ export function ReportRevisionsScreen({
     });
     if (isConfirmed) {
       await deleteRevision(context, subject, id);
-      toaster.showSuccess(t('preview.revisions.deleted'));
+      toast.showSuccess(t('preview.revisions.deleted'));
     }
   }
 

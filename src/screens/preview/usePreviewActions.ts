@@ -31,7 +31,7 @@ export function usePreviewActions(
 ): PreviewActions {
   const { t } = useTranslation();
   const context = useAppContext();
-  const toaster = useToast();
+  const toast = useToast();
   const showError = useShowError();
   const [runningAction, setRunningAction] = useState<PreviewAction | null>(
     null,
@@ -47,7 +47,7 @@ export function usePreviewActions(
     },
     async export() {
       if ((await exportReport(context, subject)) === 'saved') {
-        toaster.showSuccess(t('preview.exported'));
+        toast.showSuccess(t('preview.exported'));
       }
     },
     share: () => shareReport(context, subject),

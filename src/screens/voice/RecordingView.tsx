@@ -43,7 +43,7 @@ export function RecordingView({
   });
   const { status } = state;
   const { elapsedMs, levelDb } = 'elapsedMs' in state ? state : NO_PROGRESS;
-  const problem = status === 'idle' ? state.problem : undefined;
+  const failure = status === 'idle' ? state.failure : undefined;
   const isRecording = status === 'recording';
   const hasStarted = status !== 'idle' && status !== 'starting';
   // An announcement during the recording would be recorded too.
@@ -93,17 +93,17 @@ export function RecordingView({
         )
       }
     >
-      {problem !== undefined && (
+      {failure !== undefined && (
         <Banner
           variant="error"
           message={
-            typeof problem === 'string'
-              ? t(`voice.problem.${problem}`)
-              : getErrorMessage(t, problem)
+            typeof failure === 'string'
+              ? t(`voice.problem.${failure}`)
+              : getErrorMessage(t, failure)
           }
         />
       )}
-      {showsStorageWarning && problem === undefined && (
+      {showsStorageWarning && failure === undefined && (
         <Banner variant="warning" message={t('voice.lowStorage')} />
       )}
       <View style={styles.display}>

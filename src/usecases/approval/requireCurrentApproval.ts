@@ -26,7 +26,7 @@ export async function findCurrentSnapshot(
   return contentHash === snapshot.contentHash ? snapshot : null;
 }
 
-/** The gate for everything that leaves the app, apart from backups. */
+/** The precondition of every export and share, apart from backups. */
 export async function requireCurrentApproval(
   context: AppContext,
   subject: ReportSubject,

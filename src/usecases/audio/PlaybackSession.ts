@@ -96,7 +96,7 @@ export class PlaybackSession {
     const { file } = this;
     this.file = null;
     if (file !== null) {
-      // A player that has finished can reject, and the file must still go.
+      // A player that has finished can reject, and the file must still be deleted.
       await this.context.services.audioPlayer.stop().catch(() => undefined);
       await file.release();
     }

@@ -138,13 +138,13 @@ it('stores nothing when the microphone is denied', async () => {
 it('reports a recorder that does not start', async () => {
   jest.spyOn(services.audioRecorder, 'start').mockRejectedValue(new Error());
   await session.start();
-  expect(session.state).toEqual({ status: 'idle', problem: 'startFailed' });
+  expect(session.state).toEqual({ status: 'idle', failure: 'startFailed' });
   expect(await listPlaintextFiles()).toEqual([]);
 });
 
 it('stores no note for a stop right after the start', async () => {
   await Promise.all([session.start(), session.stop('user')]);
-  expect(session.state).toEqual({ status: 'idle', problem: 'empty' });
+  expect(session.state).toEqual({ status: 'idle', failure: 'empty' });
   expect(await getNotes()).toEqual([]);
 });
 
@@ -160,7 +160,7 @@ it('refuses the 51st note before it records', async () => {
     await recordAudioNote(context, id, 10);
   }
   const { state } = await recordAudioNote(context, id);
-  expect(state.problem).toMatchObject({ code: 'audioNoteLimit' });
+  expect(state.failure).toMatchObject({ code: 'audioNoteLimit' });
   expect(services.audioRecorder.recordings).toHaveLength(50);
 });
 

@@ -26,7 +26,7 @@ export const NO_PROGRESS: RecordingProgress = { elapsedMs: 0, levelDb: -160 };
 export type StopReason = 'user' | 'limit' | 'interruption';
 
 export type RecordingState =
-  | { status: 'idle'; problem?: AppError | 'startFailed' | 'empty' }
+  | { status: 'idle'; failure?: AppError | 'startFailed' | 'empty' }
   | { status: 'denied' }
   | { status: 'starting' }
   | ({ status: 'recording' | 'paused' | 'saving' } & RecordingProgress)
@@ -70,8 +70,8 @@ export class RecordingSession {
           this.setState({ status: 'denied' });
         }
       } catch (error) {
-        const problem = error instanceof AppError ? error : 'startFailed';
-        this.setState({ status: 'idle', problem });
+        const failure = error instanceof AppError ? error : 'startFailed';
+        this.setState({ status: 'idle', failure });
       }
     });
   }
@@ -200,8 +200,8 @@ export class RecordingSession {
       .getFileSize(recording.file.path)
       .catch(() => null);
     if (byteCount === 0 || recording.progress.elapsedMs === 0) {
-      const problem = stopError instanceof AppError ? stopError : 'empty';
-      return this.releaseRecording(recording, { status: 'idle', problem });
+      const failure = stopError instanceof AppError ? stopError : 'empty';
+      return this.releaseRecording(recording, { status: 'idle', failure });
     }
     const elapsedMs = Math.min(
       recording.progress.elapsedMs,

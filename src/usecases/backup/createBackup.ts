@@ -36,7 +36,10 @@ export async function createBackup(
 ): Promise<PreparedBackup> {
   const { services, database } = context;
   if (!backupPasswordSchema.safeParse(password).success) {
-    throw new AppError('invalidInput', 'password has an invalid length');
+    throw new AppError(
+      'invalidInput',
+      'password length is outside the range of backupPasswordSchema',
+    );
   }
   await requireFreeStorage(services, await estimateArchiveSize(context));
 

@@ -7,7 +7,7 @@ import { getTimestamp, type AppContext } from '../appContext';
 import { applyBillingTimeout } from './applyBillingTimeout';
 import { grantPurchase } from './grantPurchase';
 
-/** Follows the store's answer. Without one, it rejects and changes nothing. */
+/** Applies the store's response. Without one, it rejects and changes nothing. */
 export async function refreshEntitlement(context: AppContext): Promise<void> {
   const { database, services } = context;
   const storedBefore = await readEntitlement(database.reader);
@@ -20,7 +20,7 @@ export async function refreshEntitlement(context: AppContext): Promise<void> {
   }
   await database.write(async transaction => {
     const stored = await readEntitlement(transaction);
-    // The answer says nothing about a purchase that was granted after the query.
+    // The response does not cover a purchase that was granted after the query.
     if (stored?.purchaseToken !== storedBefore.purchaseToken) {
       return;
     }

@@ -17,7 +17,7 @@ import {
 } from '../../domain/photoList';
 import { REPORT_FORMATS } from '../../imaging/renditionFormats';
 import {
-  captionPhoto,
+  setPhotoCaption,
   deletePhoto,
   movePhoto,
   pairPhoto,
@@ -41,7 +41,7 @@ beforeEach(async () => {
 it.each([
   ['rotating', () => rotatePhoto(context, first)],
   ['reordering', () => movePhoto(context, first, 1)],
-  ['captioning', () => captionPhoto(context, first, 'L2 lug')],
+  ['captioning', () => setPhotoCaption(context, first, 'L2 lug')],
   ['deleting', () => deletePhoto(context, first)],
 ])('makes the approval stale by %s a photo', async (_name, edit) => {
   await markApproved(context, { kind: 'record', id: recordId });

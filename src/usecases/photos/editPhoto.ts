@@ -22,7 +22,7 @@ function changePhotos(
   }));
 }
 
-export async function captionPhoto(
+export async function setPhotoCaption(
   context: AppContext,
   { id, recordId }: PhotoReference,
   caption: string,

@@ -44,7 +44,7 @@ export async function importPhotos(
   { signal, onProgress }: ImportOptions = {},
 ): Promise<ImportResult> {
   const result: ImportResult = { addedCount: 0, omittedCount: 0, failures: [] };
-  // Report images can wait until the user has the editor back.
+  // Background renditions would delay the import.
   await context.renditions.pause();
   try {
     const detail = await loadRecordDetail(context, target.id);

@@ -26,7 +26,7 @@ import {
   updateMeasurement,
 } from '../measurements/editMeasurements';
 import {
-  captionPhoto,
+  setPhotoCaption,
   deletePhoto,
   movePhoto,
   pairPhoto,
@@ -91,7 +91,7 @@ const EDITS = {
   equipment: async () =>
     linkEquipment(context, detail, (await addEquipment(context)).id),
   'added photo': () => addPhoto(context, detail.id),
-  'photo caption': () => captionPhoto(context, detail.photos[0], 'L2'),
+  'photo caption': () => setPhotoCaption(context, detail.photos[0], 'L2'),
   'photo rotation': () => rotatePhoto(context, detail.photos[0]),
   'photo order': () => movePhoto(context, detail.photos[0], 1),
   'photo pairing': () =>

@@ -14,7 +14,7 @@ import { readStoredState } from '../../../test/storedState';
 import { updateItem } from '../../domain/lists';
 import { loadSubjectDetail } from '../approval/loadSubjectDetail';
 import { requireCurrentApproval } from '../approval/requireCurrentApproval';
-import { captionPhoto } from '../photos/editPhoto';
+import { setPhotoCaption } from '../photos/editPhoto';
 import { saveAnnotations } from '../photos/saveAnnotations';
 import { changeRecord } from './changeRecord';
 import { deleteRecord } from './deleteRecord';
@@ -106,7 +106,7 @@ it('makes a follow-up stale when the earlier photo is masked', async () => {
 
 it("makes a follow-up stale when the earlier photo's caption changes", async () => {
   const { context, earlierPhoto, getFollowUp } = await addApprovedFollowUp();
-  await captionPhoto(context, earlierPhoto, 'Burnt lug');
+  await setPhotoCaption(context, earlierPhoto, 'Burnt lug');
   expect((await getFollowUp()).approvalStale).toBe(true);
 });
 

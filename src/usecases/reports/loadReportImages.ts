@@ -1,8 +1,9 @@
 import type { Annotation } from '../../domain/annotation';
 import type { BusinessProfile } from '../../domain/businessProfile';
-import { AppError, hasErrorCode, type ErrorCode } from '../../domain/errors';
+import { hasErrorCode, type ErrorCode } from '../../domain/errors';
 import type { Photo } from '../../domain/photo';
 import { getRotatedSize, getWorkingSize } from '../../domain/photoGeometry';
+import { throwIfCancelled } from '../../domain/progress';
 import type { ReportOptions } from '../../domain/report';
 import { openEncryptedReader } from '../../encryption/encryptedReader';
 import {
@@ -149,9 +150,7 @@ export async function findDamagedPhotoIds(
 ): Promise<string[]> {
   const damagedIds: string[] = [];
   for (const { id, fileId } of photos) {
-    if (signal?.aborted) {
-      throw new AppError('cancelled', 'findDamagedPhotoIds was aborted');
-    }
+    throwIfCancelled(signal);
     const isIntact = await findReadable(async () => {
       const file = mediaStore.locateFile(getMediaPath(fileId));
       const reader = await openEncryptedReader(services, file);

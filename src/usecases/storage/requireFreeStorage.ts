@@ -12,7 +12,7 @@ export async function requireFreeStorage(
   if (freeByteCount !== null && freeByteCount < byteCount + MARGIN_BYTE_COUNT) {
     throw new AppError(
       'storageFull',
-      `Need byteCount=${byteCount} but freeByteCount=${freeByteCount}`,
+      `byteCount=${byteCount} plus the margin exceeds freeByteCount=${freeByteCount}`,
     );
   }
 }
