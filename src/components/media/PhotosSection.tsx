@@ -37,7 +37,7 @@ export function PhotosSection({
   const remainingCount = getRemainingPhotoCount(photos);
   const unpairedPhotos = detail ? getUnpairedPhotos(detail) : [];
 
-  function chooseSource(): void {
+  function openSourceSheet(): void {
     if (remainingCount === 0) {
       showError(createLimitError('photoLimit'));
     } else {
@@ -67,7 +67,7 @@ export function PhotosSection({
       }
     >
       <PhotoImportStatus photoImport={photoImport} />
-      <PhotoGrid detail={detail} onAddPhoto={chooseSource} />
+      <PhotoGrid detail={detail} onAddPhoto={openSourceSheet} />
       {detail && <UnreadableItems detail={detail} tableName="photos" />}
       {unpairedPhotos.length > 0 && remainingCount > 0 && (
         <RetakeStrip

@@ -109,11 +109,11 @@ export function useDictation(
       }
     }
 
-    function endSession(failure: DictationFailure | null): void {
+    function endSession(sessionFailure: DictationFailure | null): void {
       if (activeSession.current === session) {
         activeSession.current = null;
         setIsListening(false);
-        setFailure(failure);
+        setFailure(sessionFailure);
       }
     }
 
