@@ -8,6 +8,8 @@ import {
 import { toJpegUri } from '../imaging/toJpegUri';
 import { useAppContext } from './useAppContext';
 
+export const PHOTO_URI_QUERY_KEY = ['photoUri'];
+
 /** Long enough to scroll back through a list without reading files again. */
 const THUMBNAIL_RETENTION_MS = 15_000;
 
@@ -25,7 +27,7 @@ export function usePhotoUri(
       ? [format]
       : [format, photo.annotationsHash, photo.rotation];
   return useQuery({
-    queryKey: ['photoUri', photo.id, ...variant],
+    queryKey: [...PHOTO_URI_QUERY_KEY, photo.id, ...variant],
     async queryFn() {
       const bytes = await (format === 'working'
         ? renditions.getWorkingImage(photo)

@@ -9,6 +9,7 @@ import { loadSettings } from '../usecases/settings/loadSettings';
 import { createQueryClient } from './storedQueries';
 import { ACCESS_QUERY_KEY } from './useAccess';
 import type { OpenStorage } from './useAppContext';
+import { PHOTO_URI_QUERY_KEY } from './usePhotoUri';
 import { SETTINGS_QUERY_KEY } from './useSettings';
 
 export type StartupState =
@@ -52,6 +53,14 @@ export function useStartup(services: Services): [StartupState, () => void] {
   useEffect(() => {
     openStorage(services).then(setState);
   }, [services]);
+
+  // Retained thumbnails and their eviction timers must not outlive the app's root.
+  useEffect(() => {
+    if (state.status === 'ready') {
+      return () =>
+        state.queryClient.removeQueries({ queryKey: PHOTO_URI_QUERY_KEY });
+    }
+  }, [state]);
 
   const restart = useCallback(async () => {
     setState({ status: 'opening' });
