@@ -12,7 +12,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useServices } from '../../hooks/useServices';
 import type { DictationFailure } from '../../services/speechRecognizer';
 
-type DictationFailure = DictationFailure | 'tooLong';
+type FailureReason = DictationFailure | 'tooLong';
 
 interface DictationSession {
   /** The text without the utterance in progress. */
@@ -24,7 +24,7 @@ interface DictationSession {
 interface Dictation {
   isSupported: boolean;
   isListening: boolean;
-  failure: DictationFailure | null;
+  failure: FailureReason | null;
   start(insertionPoint: TextWithCursor): void;
   /** The utterance in progress is still completed. */
   stop(): void;
@@ -49,7 +49,7 @@ export function useDictation(
     locale.getRegion(),
   );
   const [isListening, setIsListening] = useState(false);
-  const [failure, setFailure] = useState<DictationFailure | null>(null);
+  const [failure, setFailure] = useState<FailureReason | null>(null);
   const activeSession = useRef<DictationSession | null>(null);
   const latestOnChange = useRef(onChange);
   useEffect(() => {
@@ -109,7 +109,7 @@ export function useDictation(
       }
     }
 
-    function endSession(sessionFailure: DictationFailure | null): void {
+    function endSession(sessionFailure: FailureReason | null): void {
       if (activeSession.current === session) {
         activeSession.current = null;
         setIsListening(false);
