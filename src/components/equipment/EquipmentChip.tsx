@@ -26,7 +26,7 @@ export function EquipmentChip({
   const showError = useShowError();
   const equipment = useEquipmentById().get(equipmentId ?? '');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const title = t('equipment.title');
+  const title = t('equipment.item');
 
   function saveChoice(chosenId: string | null): void {
     setIsPickerOpen(false);

@@ -13,6 +13,8 @@ const GAP = spacing.sm;
 const MAX_TILE_SIZE = 130;
 /** Above this count the tiles shrink, so that the finding stays within reach. */
 const MAX_LARGE_TILE_COUNT = 8;
+/** A smaller Add Photo tile shows only its icon, because long words overflow. */
+const MIN_LABELED_TILE_SIZE = 90;
 
 function getTileSize(gridWidth: number, photoCount: number): number {
   const columnCount =
@@ -79,14 +81,16 @@ export function PhotoGrid({
         ]}
       >
         <Icon name="camera" size={26} tone="primary" />
-        <Text
-          variant="detailStrong"
-          tone="primary"
-          align="center"
-          maxFontSizeMultiplier={1.3}
-        >
-          {t('photos.addPhoto')}
-        </Text>
+        {(photos.length === 0 || tileSize >= MIN_LABELED_TILE_SIZE) && (
+          <Text
+            variant="detailStrong"
+            tone="primary"
+            align="center"
+            maxFontSizeMultiplier={1.3}
+          >
+            {t('photos.addPhoto')}
+          </Text>
+        )}
       </Pressable>
       {photos.map(renderTile)}
     </View>

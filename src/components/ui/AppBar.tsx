@@ -49,7 +49,7 @@ export function AppBar({
         <Text
           role="heading"
           variant={isTabRoot ? 'largeTitle' : 'headline'}
-          numberOfLines={2}
+          numberOfLines={isTabRoot ? 2 : 1}
           maxFontSizeMultiplier={1.5}
           style={styles.title}
         >
@@ -77,7 +77,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingEnd: spacing.xs,
   },
   rowWithBack: { paddingStart: spacing.xs },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   actions: {
     flexDirection: 'row',
     alignItems: 'center',

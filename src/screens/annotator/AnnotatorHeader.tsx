@@ -45,6 +45,8 @@ export function AnnotatorHeader({
             variant="headline"
             align="center"
             color={mediaColors.text}
+            numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={1.2}
           >
             {t('annotator.position', position)}
@@ -70,6 +72,7 @@ export function AnnotatorHeader({
         label={t('common.save')}
         loading={isSaving}
         onPress={onSave}
+        style={styles.save}
       />
     </View>
   );
@@ -78,13 +81,12 @@ export function AnnotatorHeader({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: 6,
+    gap: spacing.xs,
     minHeight: sizes.appBar,
     paddingVertical: 6,
     paddingHorizontal: spacing.sm,
   },
-  title: { flexGrow: 1, flexBasis: 0, minWidth: 40 },
+  title: { flex: 1, minWidth: 44 },
+  save: { flexShrink: 1, paddingHorizontal: spacing.md },
 });

@@ -20,7 +20,7 @@ export function EquipmentBoundary({
 
   return (
     <EntityBoundary
-      title={t('equipment.title')}
+      title={t('equipment.item')}
       icon="hardware-chip-outline"
       source={list}
       storedRow={storedEquipment}

@@ -78,7 +78,7 @@ function EquipmentDetail({
       </View>
       <SegmentedControl
         role="tablist"
-        label={t('equipment.title')}
+        label={t('equipment.item')}
         options={TABS.map(value => ({
           value,
           label: t(`equipment.detail.${value}`),
@@ -91,7 +91,7 @@ function EquipmentDetail({
 
   return (
     <Screen
-      title={t('equipment.title')}
+      title={t('equipment.item')}
       scrollable={false}
       header={header}
       actions={

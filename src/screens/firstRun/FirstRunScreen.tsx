@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RestoreBackupButton } from '../../components/backup/RestoreBackupButton';
 import { AppLockRow } from '../../components/lock/AppLockRow';
 import { LanguageRow } from '../../components/settings/LanguageRow';
@@ -23,8 +23,12 @@ const FEATURES = [
   { key: 'private', icon: 'shield-checkmark' },
 ] as const;
 
+/** On a shorter window the list would push the language choice out of view. */
+const MIN_FEATURE_LIST_HEIGHT = 740;
+
 export function FirstRunScreen(): ReactElement {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const language = useLanguage();
   const updateSettings = useUpdateSettings();
   const showError = useShowError();
@@ -57,16 +61,18 @@ export function FirstRunScreen(): ReactElement {
           </Text>
         </View>
       </View>
-      <View style={styles.features}>
-        {FEATURES.map(({ key, icon }) => (
-          <View key={key} style={styles.feature}>
-            <IconTile icon={icon} size={40} shape="circle" />
-            <Text tone="secondary" style={styles.featureText}>
-              {t(`shell.firstRun.${key}`)}
-            </Text>
-          </View>
-        ))}
-      </View>
+      {height >= MIN_FEATURE_LIST_HEIGHT && (
+        <View style={styles.features}>
+          {FEATURES.map(({ key, icon }) => (
+            <View key={key} style={styles.feature}>
+              <IconTile icon={icon} size={40} shape="circle" />
+              <Text tone="secondary" style={styles.featureText}>
+                {t(`shell.firstRun.${key}`)}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
       <Section variant="list">
         <LanguageRow />
         <AppLockRow />

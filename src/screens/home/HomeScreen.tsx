@@ -86,6 +86,7 @@ export function HomeScreen(): ReactElement {
                 }
                 emptyState={
                   <EmptyState
+                    compact
                     icon="search-outline"
                     title={t('home.noResults.title')}
                     message={t('home.noResults.message')}
