@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme';
 import { Button, Card, IconTile, Text, useConfirm, useShowError } from '../ui';
+
+/** In dp at the default text size. Below it, Delete wraps onto its own line. */
+const MIN_TEXT_WIDTH = 130;
 
 interface UnreadableCardProps {
   title: string;
@@ -15,6 +18,7 @@ export function UnreadableCard({
   onDelete,
 }: UnreadableCardProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const confirm = useConfirm();
   const showError = useShowError();
 
@@ -33,7 +37,7 @@ export function UnreadableCard({
   return (
     <Card style={styles.card}>
       <IconTile icon="warning-outline" tint="warning" />
-      <View style={styles.texts}>
+      <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="detail" tone="muted">
           {t('errors.dataUnreadable')}
@@ -58,5 +62,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     paddingEnd: spacing.xs,
   },
-  texts: { flexGrow: 1, flexBasis: 140, gap: 2 },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

@@ -26,7 +26,6 @@ interface DateFieldProps {
   onChange(value: string | null): void;
   variant?: 'outlined' | 'chip';
   placeholder?: string;
-  clearable?: boolean;
   /** The clear button's accessible name. */
   clearLabel?: string;
   /** `danger` for an overdue date. */
@@ -41,7 +40,6 @@ export function DateField({
   onChange,
   variant = 'outlined',
   placeholder,
-  clearable = true,
   clearLabel,
   tone,
   error,
@@ -58,7 +56,7 @@ export function DateField({
   const text = value === null ? emptyText : formatCalendarDate(value);
   const fieldTone = value === null ? 'muted' : 'default';
   const textTone = tone ?? (isChip ? 'secondary' : fieldTone);
-  const canClear = clearable && value !== null;
+  const canClear = value !== null;
 
   return (
     <Field label={hideLabel || isChip ? undefined : label} error={error}>

@@ -16,11 +16,11 @@ import { createThemedStyles, radius, sizes, spacing } from '../../theme';
 import { Card } from './Card';
 
 const PULSE_DURATION_MS = 800;
+const ROW_COUNT = 4;
 
 interface SkeletonProps {
   width?: DimensionValue;
   height?: DimensionValue;
-  borderRadius?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,7 +28,6 @@ interface SkeletonProps {
 export function Skeleton({
   width = '100%',
   height = 16,
-  borderRadius = radius.sm,
   style,
 }: SkeletonProps): ReactElement {
   const styles = useStyles();
@@ -43,22 +42,13 @@ export function Skeleton({
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
   return (
     <Animated.View
-      style={[styles.block, { width, height, borderRadius }, style, pulseStyle]}
+      style={[styles.block, { width, height }, style, pulseStyle]}
     />
   );
 }
 
-interface SkeletonListProps {
-  rowCount?: number;
-  /** False inside content that already has a gutter. */
-  padded?: boolean;
-}
-
 /** The loading state of a list of cards. */
-export function SkeletonList({
-  rowCount = 4,
-  padded = true,
-}: SkeletonListProps): ReactElement {
+export function SkeletonList(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -66,9 +56,9 @@ export function SkeletonList({
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      style={[styles.list, padded && styles.padded]}
+      style={styles.list}
     >
-      {Array.from({ length: rowCount }, (_, index) => (
+      {Array.from({ length: ROW_COUNT }, (_, index) => (
         <Card key={index} style={styles.row}>
           <Skeleton width={sizes.thumbnail} height={sizes.thumbnail} />
           <View style={styles.lines}>
@@ -83,9 +73,8 @@ export function SkeletonList({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  block: { backgroundColor: colors.border },
-  list: { gap: spacing.md },
-  padded: { padding: spacing.gutter },
+  block: { borderRadius: radius.sm, backgroundColor: colors.border },
+  list: { gap: spacing.md, padding: spacing.gutter },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { flex: 1, gap: 10 },
 }));

@@ -28,7 +28,7 @@ const MIN_FEATURE_LIST_HEIGHT = 740;
 
 export function FirstRunScreen(): ReactElement {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const language = useLanguage();
   const updateSettings = useUpdateSettings();
   const showError = useShowError();
@@ -61,7 +61,7 @@ export function FirstRunScreen(): ReactElement {
           </Text>
         </View>
       </View>
-      {height >= MIN_FEATURE_LIST_HEIGHT && (
+      {height / fontScale >= MIN_FEATURE_LIST_HEIGHT && (
         <View style={styles.features}>
           {FEATURES.map(({ key, icon }) => (
             <View key={key} style={styles.feature}>
