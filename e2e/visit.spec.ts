@@ -103,8 +103,12 @@ test('one visit report holds 12 records and 40 photos in a PDF under 10 MB', asy
 test.describe('with two records', () => {
   test.beforeEach(async ({ page }) => {
     await openApp(page);
-    await createRecord(page, 'Feeder');
-    await createRecord(page, 'Meter');
+    // "Select today's" omits drafts, and a finding sets the status to open.
+    for (const title of ['Feeder', 'Meter']) {
+      await createRecord(page, title, () =>
+        getTextbox(page, 'Finding').fill('Loose clamp'),
+      );
+    }
   });
 
   async function approveVisit(page: Page) {

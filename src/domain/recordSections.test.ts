@@ -54,6 +54,15 @@ describe('assignDateSections', () => {
 });
 
 describe('getTodayRecordIds', () => {
+  it('omits drafts', () => {
+    const rows: FieldRecord[] = [
+      { ...records[0], status: 'draft' },
+      { ...records[1], status: 'open' },
+    ];
+
+    expect(getTodayRecordIds(rows, TODAY)).toEqual([records[1].id]);
+  });
+
   it('covers the local day from its first minute to its last', () => {
     const rows = [buildRecord('2027-03-21T00:00'), unreadable, ...records];
 

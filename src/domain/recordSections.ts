@@ -46,6 +46,7 @@ export function assignDateSections(
   });
 }
 
+/** Omits drafts, such as the empty one that the last Next Record leaves. */
 export function getTodayRecordIds(
   records: StoredRow<FieldRecord>[],
   today: string,
@@ -58,6 +59,7 @@ export function getTodayRecordIds(
   });
   return records
     .filter(isReadable)
+    .filter(({ status }) => status !== 'draft')
     .filter(({ createdAt }) => createdAt >= start && createdAt < end)
     .map(({ id }) => id);
 }

@@ -15,7 +15,7 @@ import { VisitErrorBanner } from './VisitErrorBanner';
 
 interface SelectionBarProps {
   selectedIds: string[];
-  /** The listed records that were created today. */
+  /** The listed records that were created today, except drafts. */
   todayIds: string[];
   onSelect(recordIds: string[]): void;
   onClose(): void;
