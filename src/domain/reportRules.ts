@@ -1,6 +1,6 @@
 import type { Measurement } from './measurement';
 import { parseMeasuredValue } from './parseMeasuredValue';
-import type { SubjectChildren } from './recordDetail';
+import type { RecordDetail, SubjectChildren } from './recordDetail';
 import type { ReportOptions, ReportSnapshot } from './report';
 import type { Settings } from './settings';
 
@@ -77,6 +77,15 @@ export function isMeasurementBlank({
   return `${label}${valueText}${unit}`.trim() === '';
 }
 
-export function isMeasurementIncomplete(measurement: Measurement): boolean {
+function isMeasurementIncomplete(measurement: Measurement): boolean {
   return measurement.value === null && !isMeasurementBlank(measurement);
+}
+
+/** One entry per incomplete measurement, so a record's id can repeat. */
+export function getIncompleteMeasurementRecordIds(
+  records: Pick<RecordDetail, 'id' | 'measurements'>[],
+): string[] {
+  return records.flatMap(({ id, measurements }) =>
+    measurements.filter(isMeasurementIncomplete).map(() => id),
+  );
 }

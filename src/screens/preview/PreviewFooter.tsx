@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { IncompleteMeasurementsBanner } from '../../components/records/IncompleteMeasurementsBanner';
 import { Banner, Button, Icon, Text } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
@@ -70,16 +71,10 @@ export function PreviewFooter({
           />
         </>
       )}
-      {isBlocked && (
-        <Banner
-          variant="error"
-          message={t('preview.incomplete', { count: incompleteIds.length })}
-          action={{
-            label: t('preview.editMeasurements'),
-            onPress: () => onEditMeasurements(incompleteIds[0]),
-          }}
-        />
-      )}
+      <IncompleteMeasurementsBanner
+        recordIds={incompleteIds}
+        onEdit={onEditMeasurements}
+      />
       {draft && !isBlocked && (
         <Hint
           text={t(

@@ -1,11 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApprovalBanner } from '../../components/records/ApprovalBanner';
 import { EditorLayout } from '../../components/records/EditorLayout';
+import { IncompleteMeasurementsBanner } from '../../components/records/IncompleteMeasurementsBanner';
 import { TitleField } from '../../components/records/TitleField';
 import { SignaturesSection } from '../../components/signatures/SignaturesSection';
 import { QueryBoundary, Screen, Section } from '../../components/ui';
 import type { ReportSubject } from '../../domain/report';
+import { getIncompleteMeasurementRecordIds } from '../../domain/reportRules';
 import type { VisitDetail, VisitParts } from '../../domain/visitDetail';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useAutosave } from '../../hooks/useAutosave';
@@ -42,6 +45,7 @@ export function VisitReportEditorScreen({
 
 function VisitReportEditor({ parts }: { parts: VisitParts }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const context = useAppContext();
   const flushAutosave = useAutosave(state => state.flush);
   const { visitReport, entries } = parts;
@@ -73,6 +77,10 @@ function VisitReportEditor({ parts }: { parts: VisitParts }): ReactElement {
         <VisitNoteField visitReport={visitReport} name="limitations" />
       </Section>
       <VisitRecordsSection detail={detail} visitRecords={visitRecords} />
+      <IncompleteMeasurementsBanner
+        recordIds={getIncompleteMeasurementRecordIds(visitRecords.records)}
+        onEdit={id => navigation.navigate('RecordEditor', { target: { id } })}
+      />
       <SignaturesSection
         subject={subject}
         detail={visitRecords.isLoading ? null : detail}

@@ -3,7 +3,7 @@ import { throwIfCancelled, type ProgressOptions } from '../../domain/progress';
 import type { ReportOptions, ReportSubject } from '../../domain/report';
 import {
   getNextRevision,
-  isMeasurementIncomplete,
+  getIncompleteMeasurementRecordIds,
 } from '../../domain/reportRules';
 import {
   getSubjectEntity,
@@ -154,8 +154,6 @@ export async function renderReport(
     contentHash,
     referenceDataHash,
     businessProfileIncluded: company !== null,
-    incompleteMeasurementRecordIds: records.flatMap(({ id, measurements }) =>
-      measurements.filter(isMeasurementIncomplete).map(() => id),
-    ),
+    incompleteMeasurementRecordIds: getIncompleteMeasurementRecordIds(records),
   };
 }
