@@ -1,6 +1,6 @@
 import type { RowReader } from '../database/RowReader';
 import { serializeAnnotations, type Annotation } from '../domain/annotation';
-import { AppError } from '../domain/errors';
+import { AppError, hasErrorCode } from '../domain/errors';
 import type { PhotoImage } from '../domain/photo';
 import { isReadable } from '../domain/storedRow';
 import { hashText, type CryptoServices } from '../encryption/primitives';
@@ -38,4 +38,24 @@ export async function readAnnotations(
     );
   }
   return row.annotations;
+}
+
+/** Null when damaged. `photo` must come from the same read or transaction. */
+export async function findAnnotations(
+  services: CryptoServices,
+  reader: RowReader,
+  photo: PhotoImage,
+): Promise<Annotation[] | null> {
+  try {
+    return await readAnnotations(services, reader, photo);
+  } catch (error) {
+    // Both rows come from one read, so a hash mismatch also means damage.
+    if (
+      hasErrorCode(error, 'annotationsUnreadable') ||
+      hasErrorCode(error, 'contentChanged')
+    ) {
+      return null;
+    }
+    throw error;
+  }
 }

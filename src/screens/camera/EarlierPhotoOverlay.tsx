@@ -5,6 +5,7 @@ import { RotatedImage } from '../../components/media/RotatedImage';
 import { Badge, Spinner } from '../../components/ui';
 import type { Photo } from '../../domain/photo';
 import { getRotatedSize, type Size } from '../../domain/photoGeometry';
+import { getViewfinderRotation } from '../../domain/retakeGeometry';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
 import { REPORT_FORMATS } from '../../imaging/renditionFormats';
 import { mediaColors } from '../../theme';
@@ -21,7 +22,6 @@ export function EarlierPhotoOverlay({
 }): ReactElement {
   const { t } = useTranslation();
   const { data: uri, isError } = usePhotoUri(photo, REPORT_FORMATS.standard);
-  const { width, height } = getRotatedSize(photo, photo.rotation);
   if (uri === undefined) {
     return (
       <View style={styles.layer}>
@@ -45,8 +45,7 @@ export function EarlierPhotoOverlay({
       <RotatedImage
         uri={uri}
         size={size}
-        // A landscape photo is retaken with the phone on its side.
-        rotation={width > height ? 90 : 0}
+        rotation={getViewfinderRotation(getRotatedSize(photo, photo.rotation))}
         opacity={OVERLAY_OPACITY}
       />
     </View>

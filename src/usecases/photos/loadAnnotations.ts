@@ -1,7 +1,6 @@
 import type { Annotation } from '../../domain/annotation';
-import { hasErrorCode } from '../../domain/errors';
 import { requireReadable } from '../../domain/storedRow';
-import { readAnnotations } from '../../repositories/annotations';
+import { findAnnotations } from '../../repositories/annotations';
 import { tables } from '../../repositories/tables';
 import type { AppContext } from '../appContext';
 
@@ -15,17 +14,6 @@ export function loadAnnotations(
       await reader.find(tables.photos, photoId),
       `photoId=${photoId}`,
     );
-    try {
-      return await readAnnotations(services, reader, photo);
-    } catch (error) {
-      // Both rows come from one read, so a hash mismatch also means damage.
-      if (
-        hasErrorCode(error, 'annotationsUnreadable') ||
-        hasErrorCode(error, 'contentChanged')
-      ) {
-        return null;
-      }
-      throw error;
-    }
+    return findAnnotations(services, reader, photo);
   });
 }
