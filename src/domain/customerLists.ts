@@ -9,6 +9,7 @@ import {
   type StoredRow,
 } from './storedRow';
 import { filterBySearch } from './textSearch';
+import type { VisitEntry } from './visitReport';
 
 type CustomerItem = Entity & { customerId: string | null };
 
@@ -61,6 +62,38 @@ export function getAssignableRecords(
     const equipment = equipmentById.get(record.equipmentId ?? '');
     return !equipment || canLinkEquipment(equipment, customerId);
   });
+}
+
+/**
+ * `recordId` and the `candidates` that share a visit report with it, directly
+ * or transitively. A visit report's records must have the same customer.
+ */
+export function getVisitLinkedRecordIds(
+  recordId: string,
+  candidates: Entity[],
+  entries: VisitEntry[],
+): string[] {
+  const candidateIds = new Set(candidates.map(({ id }) => id));
+  const linkedIds = new Set([recordId]);
+  const visitReportIds = new Set<string>();
+  let previousCount = 0;
+  while (linkedIds.size > previousCount) {
+    previousCount = linkedIds.size;
+    for (const entry of entries) {
+      if (linkedIds.has(entry.recordId)) {
+        visitReportIds.add(entry.visitReportId);
+      }
+    }
+    for (const entry of entries) {
+      if (
+        visitReportIds.has(entry.visitReportId) &&
+        candidateIds.has(entry.recordId)
+      ) {
+        linkedIds.add(entry.recordId);
+      }
+    }
+  }
+  return [...linkedIds];
 }
 
 /** Open includes in progress. `today` is the local calendar date. */

@@ -2,13 +2,17 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../components/records/joinDetails';
 import type { Customer } from '../../domain/customer';
-import { getAssignableRecords } from '../../domain/customerLists';
+import {
+  getAssignableRecords,
+  getVisitLinkedRecordIds,
+} from '../../domain/customerLists';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useEquipmentById } from '../../hooks/useEquipmentById';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecordSearch } from '../../hooks/useRecordSearch';
-import { useStoredList } from '../../hooks/useStoredQuery';
+import { useStoredList, useStoredQuery } from '../../hooks/useStoredQuery';
 import { assignRecords } from '../../usecases/customers/assignRecords';
+import { loadVisitEntries } from '../../usecases/visits/loadVisitEntries';
 import { AssignSheet } from './AssignSheet';
 
 interface AssignRecordsSheetProps {
@@ -24,6 +28,12 @@ export function AssignRecordsSheet({
   const { formatRelativeDay } = useFormatters();
   const context = useAppContext();
   const list = useStoredList('records');
+  const entries = useStoredQuery({
+    queryKey: ['visitEntries'],
+    // Deleting a record or a visit report removes its entries by cascade.
+    tables: ['visitEntries', 'visitReports', 'records'],
+    load: loadVisitEntries,
+  });
   const equipmentById = useEquipmentById();
   const [query, setQuery] = useState('');
   const candidates = useMemo(
@@ -42,7 +52,7 @@ export function AssignRecordsSheet({
         empty: t('customers.assign.noRecords'),
         noResults: t('home.noResults.title'),
       }}
-      source={list}
+      source={entries.data ? list : entries}
       matches={matches}
       query={query}
       onChangeQuery={setQuery}
@@ -53,6 +63,9 @@ export function AssignRecordsSheet({
           formatRelativeDay(record.createdAt),
         ]),
       })}
+      getLinkedIds={id =>
+        getVisitLinkedRecordIds(id, candidates, entries.data ?? [])
+      }
       onAssign={ids => assignRecords(context, customer.id, ids)}
       onClose={onClose}
     />

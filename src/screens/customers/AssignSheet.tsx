@@ -25,6 +25,8 @@ interface AssignSheetProps<Row> {
   query: string;
   onChangeQuery(query: string): void;
   describeRow(row: Row): { title: string; subtitle: string };
+  /** The ids that checking the row `id` selects, including `id`. */
+  getLinkedIds?(id: string): string[];
   onAssign(ids: string[]): Promise<void>;
   onClose(): void;
 }
@@ -37,12 +39,17 @@ export function AssignSheet<Row extends Entity>({
   query,
   onChangeQuery,
   describeRow,
+  getLinkedIds = id => [id],
   onAssign,
   onClose,
 }: AssignSheetProps<Row>): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
-  const { selectedIds, toggleRecord: toggleRow } = useRecordSelection();
+  const {
+    selectedIds,
+    addRecords: addRows,
+    toggleRecord: toggleRow,
+  } = useRecordSelection();
   const hasCandidates = matches.length > 0 || query !== '';
   const assignment = useMutation({
     mutationFn: () => onAssign([...(selectedIds ?? [])]),
@@ -93,7 +100,11 @@ export function AssignSheet<Row extends Entity>({
                 {...describeRow(row)}
                 control="checkbox"
                 checked={selectedIds?.has(row.id)}
-                onPress={() => toggleRow(row.id)}
+                onPress={() =>
+                  selectedIds?.has(row.id)
+                    ? toggleRow(row.id)
+                    : addRows(getLinkedIds(row.id))
+                }
               />
             )}
             emptyState={

@@ -13,11 +13,15 @@ import {
   type TestContext,
 } from '../../../test/createTestContext';
 import { buildCustomerHistory } from '../../domain/customerHistory';
-import { filterByCustomer } from '../../domain/customerLists';
+import {
+  filterByCustomer,
+  getVisitLinkedRecordIds,
+} from '../../domain/customerLists';
 import { loadAccess } from '../billing/loadAccess';
 import { refreshEntitlement } from '../billing/refreshEntitlement';
 import { loadList } from '../lists/loadList';
 import { updateRecord } from '../records/updateRecord';
+import { loadVisitEntries } from '../visits/loadVisitEntries';
 import { assignEquipment } from './assignEquipment';
 import { assignRecords } from './assignRecords';
 import { createCustomer } from './createCustomer';
@@ -123,7 +127,39 @@ describe('deleting', () => {
 });
 
 describe('assigning', () => {
-  it('keeps the unassigned equipment of an assigned record', async () => {
+  it('links the candidates of overlapping visit reports', async () => {
+    const first = await addRecord(context);
+    const second = await addRecord(context);
+    const third = await addRecord(context);
+    const unrelated = await addRecord(context);
+    const nonCandidate = await addRecord(context);
+    await addVisitReport(context, [third.id, second.id, nonCandidate.id]);
+    await addVisitReport(context, [second.id, first.id]);
+    await addVisitReport(context, [unrelated.id]);
+    expect(
+      getVisitLinkedRecordIds(
+        first.id,
+        [first, second, third, unrelated],
+        await loadVisitEntries(context),
+      ),
+    ).toEqual([first.id, second.id, third.id]);
+  });
+
+  it('assigns unowned equipment with its last unassigned record', async () => {
+    const { id: equipmentId } = await addEquipment(context);
+    const first = await addRecord(context, { equipmentId });
+    const second = await addRecord(context, { equipmentId });
+    await assignRecords(context, customerId, [first.id]);
+    expect(await loadList(context, 'equipment')).toMatchObject([
+      { customerId: null },
+    ]);
+    await assignRecords(context, customerId, [second.id]);
+    expect(await loadList(context, 'equipment')).toMatchObject([
+      { customerId },
+    ]);
+  });
+
+  it('keeps the equipment link of an assigned record', async () => {
     const { id: equipmentId } = await addEquipment(context);
     const { id } = await addRecord(context, { equipmentId });
     await assignRecords(context, customerId, [id]);
