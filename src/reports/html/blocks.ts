@@ -46,7 +46,7 @@ export function renderSection(title: string, content: Fragment[]): Fragment {
 }
 
 /** For rows that cannot break: the heading moves with the first of them. */
-export function renderRowSection(title: string, rows: Fragment[]): Fragment {
+export function renderRowSection(title: Fragment, rows: Fragment[]): Fragment {
   const [firstRow, ...otherRows] = rows.filter(Boolean);
   return (
     Boolean(firstRow) &&

@@ -1,7 +1,11 @@
 import type { Size } from '../../domain/photoGeometry';
 import { annotationColors, lightColors } from '../../theme/colors';
 import { getContentSize, PAGE_LAYOUTS } from '../pageLayout';
-import type { LegendEntry, PhotoContent } from '../reportContent';
+import type {
+  LegendEntry,
+  PhotoContent,
+  RecordContent,
+} from '../reportContent';
 import {
   renderColumns,
   renderImage,
@@ -18,6 +22,8 @@ import {
 
 /** In points: a heading and two captions, beside two rows of photos. */
 const RESERVED_TEXT_HEIGHT = 100;
+/** Each pair also has a label above it, and often a note below. */
+const RESERVED_PAIR_TEXT_HEIGHT = 150;
 /** The share of the page's height for an upright photo in a row of its own. */
 const SINGLE_PORTRAIT_HEIGHT_RATIO = 0.68;
 
@@ -31,12 +37,13 @@ function getWidthPercentage(
   { options }: RenderContext,
   image: Size,
   columnCount: number,
+  reservedTextHeight: number,
 ): number {
   const page = getContentSize(PAGE_LAYOUTS[options.paperSize]);
   const maxHeight =
     columnCount === 1 && image.height > image.width
       ? page.height * SINGLE_PORTRAIT_HEIGHT_RATIO
-      : (page.height - RESERVED_TEXT_HEIGHT) / 2;
+      : (page.height - reservedTextHeight) / 2;
   const maxWidth = (maxHeight * image.width) / image.height;
   return Math.min(100, (100 * maxWidth * columnCount) / page.width);
 }
@@ -53,11 +60,12 @@ function renderPhoto(
   { image, caption }: PhotoContent,
   name: string | null,
   columnCount: number,
+  reservedTextHeight = RESERVED_TEXT_HEIGHT,
 ): Markup {
   const picture = image
     ? renderImage(
         image,
-        `width:${getWidthPercentage(context, image, columnCount).toFixed(2)}%`,
+        `width:${getWidthPercentage(context, image, columnCount, reservedTextHeight).toFixed(2)}%`,
       )
     : markup`<div class="gap">${context.t('report.unreadable.photo')}</div>`;
   return markup`${picture}<div class="caption">${joinParts([
@@ -95,11 +103,17 @@ function renderPhotoRows(
       rows.push([
         [
           renderPairLabel(context, 'before', photo.before),
-          renderPhoto(context, photo.before, null, 2),
+          renderPhoto(
+            context,
+            photo.before,
+            null,
+            2,
+            RESERVED_PAIR_TEXT_HEIGHT,
+          ),
         ],
         [
           renderPairLabel(context, 'after', photo),
-          renderPhoto(context, photo, name, 2),
+          renderPhoto(context, photo, name, 2, RESERVED_PAIR_TEXT_HEIGHT),
         ],
       ]);
     } else if (openRow) {
@@ -114,14 +128,21 @@ function renderPhotoRows(
   return rows.map(cells => renderColumns(cells, 'photo'));
 }
 
-/** `numberPrefix` is "3." in a visit report's third finding: "Photo 3.1". */
+/**
+ * `numberPrefix` is "3." in a visit report's third finding: "Photo 3.1". There
+ * the heading names the record, because the photos can start a new page.
+ */
 export function renderPhotos(
   context: RenderContext,
-  photos: PhotoContent[],
+  { record, photos }: RecordContent,
   numberPrefix: string,
 ): Fragment {
   return renderRowSection(
-    context.t('report.photos'),
+    joinParts([
+      context.t('report.photos'),
+      numberPrefix !== '' &&
+        markup`${numberPrefix} ${renderText(record.title)}`,
+    ]),
     renderPhotoRows(context, photos, numberPrefix),
   );
 }

@@ -89,15 +89,16 @@ function renderActions(
   { items, unreadableCount }: RecordContent['actions'],
 ): Fragment {
   const { t, formatters } = context;
+  const hasDueColumn = items.some(({ dueDate, done }) => done || dueDate);
   const rows = items.map(({ text, dueDate, done }) => {
     const due = done
       ? t('report.done')
       : dueDate && formatters.formatCalendarDate(dueDate);
-    return markup`<tr><td><div class="hanging">${renderCheckbox(done)}${renderText(text)}</div></td><td class="end">${due}</td></tr>`;
+    return markup`<tr><td><div class="hanging">${renderCheckbox(done)}${renderText(text)}</div></td>${hasDueColumn && markup`<td class="end">${due}</td>`}</tr>`;
   });
   return renderSection(t('report.actions'), [
     rows.length > 0 &&
-      markup`<table class="list"><thead><tr><th>${t('report.action')}</th><th class="end narrow">${t('report.due')}</th></tr></thead>${rows}</table>`,
+      markup`<table class="list"><thead><tr><th>${t('report.action')}</th>${hasDueColumn && markup`<th class="end narrow">${t('report.due')}</th>`}</tr></thead>${rows}</table>`,
     renderUnreadableCount(context, unreadableCount),
   ]);
 }
@@ -133,7 +134,7 @@ export function renderRecordSections(
     renderMeasurements(context, content.measurements),
     renderActions(context, content.actions),
     renderAudioNotes(context, content.audioNotes),
-    renderPhotos(context, content.photos, photoNumberPrefix),
+    renderPhotos(context, content, photoNumberPrefix),
     renderSignatures(context, content.signatures),
   ];
 }
