@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { getButton } from './locators';
+import { getPhotoTile } from './photos';
 import { loadTranslator } from './translator';
 
 /** Fractions of an element's width and height. */
@@ -64,7 +65,7 @@ export function drawSignature(pad: Locator) {
 /** From the Record Editor. Resolves to the drawing surface. */
 export async function openAnnotator(page: Page, translate?: TFunction) {
   const t = translate ?? (await loadTranslator('en'));
-  await getButton(page, t('photos.photoNumber', { number: 1 })).click();
+  await getPhotoTile(page, t, 1).click();
   await getButton(page, t('photos.viewer.annotate')).click();
   const canvas = page.getByRole('img', { name: t('annotator.canvas') });
   await canvas.waitFor();

@@ -48,7 +48,9 @@ export function getPhotoTile(
   t: TFunction,
   number: number,
 ): Locator {
-  return getButton(page, t('photos.photoNumber', { number }));
+  // The caption follows the number.
+  const name = new RegExp(`^${t('photos.photoNumber', { number })}(?!\\d)`);
+  return page.getByRole('button', { name });
 }
 
 /** From the editor of a record that has photos. */

@@ -43,15 +43,20 @@ export function PhotoGrid({
 
   function renderTile(photo: Photo, index: number): ReactElement {
     const isPaired = detail !== null && !!findPairedPhoto(detail, photo);
+    const label = t('photos.photoNumber', { number: formatInteger(index + 1) });
+    const footerText =
+      photo.caption || (isPaired ? t('photos.earlier.after') : '');
     return (
       <PhotoTile
         key={photo.id}
         photo={photo}
         size={tileSize}
-        label={t('photos.photoNumber', { number: formatInteger(index + 1) })}
-        footerText={
-          photo.caption || (isPaired ? t('photos.earlier.after') : '')
+        label={
+          footerText
+            ? t('common.labelWithValue', { label, value: footerText })
+            : label
         }
+        footerText={footerText}
         footerIcon={isPaired ? 'link' : undefined}
         onPress={() =>
           navigation.navigate('PhotoViewer', {
