@@ -50,6 +50,7 @@ export function AppBar({
           role="heading"
           variant={isTabRoot ? 'largeTitle' : 'headline'}
           numberOfLines={isTabRoot ? 2 : 1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={1.5}
           style={styles.title}
         >
