@@ -6,9 +6,8 @@ import {
   type RenditionFormat,
 } from '../imaging/renditionFormats';
 import { toJpegUri } from '../imaging/toJpegUri';
+import { PHOTO_URI_QUERY_KEY } from './storedQueries';
 import { useAppContext } from './useAppContext';
-
-export const PHOTO_URI_QUERY_KEY = ['photoUri'];
 
 /** Long enough to scroll back through a list without reading files again. */
 const THUMBNAIL_RETENTION_MS = 15_000;

@@ -6,10 +6,9 @@ import { createAutosaveStore } from '../store/autosaveStore';
 import { closeAppContext, openAppContext } from '../usecases/appContext';
 import { loadAccess } from '../usecases/billing/loadAccess';
 import { loadSettings } from '../usecases/settings/loadSettings';
-import { createQueryClient } from './storedQueries';
+import { createQueryClient, PHOTO_URI_QUERY_KEY } from './storedQueries';
 import { ACCESS_QUERY_KEY } from './useAccess';
 import type { OpenStorage } from './useAppContext';
-import { PHOTO_URI_QUERY_KEY } from './usePhotoUri';
 import { SETTINGS_QUERY_KEY } from './useSettings';
 
 export type StartupState =
