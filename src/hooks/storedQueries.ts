@@ -9,6 +9,8 @@ import {
   type ListRows,
 } from '../usecases/lists/loadList';
 
+export const PHOTO_URI_QUERY_KEY = ['photoUri'];
+
 type StoredQueryMeta = { tables?: readonly TableName[] };
 
 /** Autosave updates one row many times, so its index is tried before a scan. */
