@@ -60,11 +60,14 @@ export function isBackupReminderDue(
   if (isRecent(lastBackupAt) || isRecent(backupReminderDismissedAt)) {
     return false;
   }
-  return records.some(
-    record =>
-      isReadable(record) &&
-      (lastBackupAt === null
-        ? !isRecent(record.createdAt)
-        : record.updatedAt > lastBackupAt),
+  if (lastBackupAt !== null) {
+    return records.some(
+      record => isReadable(record) && record.updatedAt > lastBackupAt,
+    );
+  }
+  const oldestRecord = records.at(-1);
+  return (
+    oldestRecord !== undefined &&
+    !(isReadable(oldestRecord) && isRecent(oldestRecord.createdAt))
   );
 }
