@@ -22,7 +22,7 @@ afterEach(() => jest.restoreAllMocks());
 
 async function addRecords(recordCount: number) {
   for (let index = 1; index <= recordCount; index++) {
-    await addRecord(context, { title: `Panel ${index}` });
+    await addRecord(context, { title: `Panel ${index}`, finding: 'Checked' });
   }
 }
 
@@ -72,7 +72,10 @@ it('leaves selection on Android Back', async () => {
 
 it('says why records of different customers cannot be combined', async () => {
   await addRecords(1);
-  await addRecord(context, { customerId: (await addCustomer(context)).id });
+  await addRecord(context, {
+    customerId: (await addCustomer(context)).id,
+    finding: 'Checked',
+  });
   await renderApp(context);
 
   await pressText('Select');
