@@ -46,7 +46,7 @@ export const scenes: Scene[] = [
     controls: PRO_SAMPLES,
     async run(page, t) {
       await openList(page, t);
-      await getRow(page, CUSTOMER_NAME).waitFor();
+      await getRow(page, CUSTOMER_NAME).first().waitFor();
     },
   },
   {

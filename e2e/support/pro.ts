@@ -27,7 +27,8 @@ export async function openWorkspace(
   name: string,
 ): Promise<void> {
   await getTab(page, t('shell.tabs.customers')).click();
-  await getRow(page, name).click();
+  // In some languages the row's options button also starts with the name.
+  await getRow(page, name).first().click();
   await getButton(page, t('customers.assign.start')).waitFor();
 }
 
