@@ -5,6 +5,7 @@ import {
   type Severity,
   type Status,
 } from './record';
+import { findChangedIndexes } from './rowReplacement';
 import { isReadable, type StoredRow } from './storedRow';
 import { createSearchText } from './textSearch';
 
@@ -61,13 +62,10 @@ export function createOverdueCounter(
 
   return records => {
     const previousRecords = counted.records;
-    const rowCount = Math.max(records.length, previousRecords.length);
     let { overdueCount } = counted;
-    for (let index = 0; index < rowCount; index++) {
-      if (records[index] !== previousRecords[index]) {
-        overdueCount +=
-          countRow(records[index]) - countRow(previousRecords[index]);
-      }
+    for (const index of findChangedIndexes(previousRecords, records)) {
+      overdueCount +=
+        countRow(records[index]) - countRow(previousRecords[index]);
     }
     counted = { records, overdueCount };
     return overdueCount;

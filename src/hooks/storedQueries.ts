@@ -1,6 +1,8 @@
 import { QueryClient, type Query } from '@tanstack/react-query';
 import type { TableName } from '../database/table';
 import type { RowChange } from '../database/Transaction';
+import { removeItem } from '../domain/lists';
+import { findRowIndex, replaceRow } from '../domain/rowReplacement';
 import type { Entity } from '../domain/storedRow';
 import type { AppContext } from '../usecases/appContext';
 import {
@@ -13,30 +15,15 @@ export const PHOTO_URI_QUERY_KEY = ['photoUri'];
 
 type StoredQueryMeta = { tables?: readonly TableName[] };
 
-/** Autosave updates one row many times, so its index is tried before a scan. */
-const lastUpdatedIndexes = new WeakMap<Entity[], number>();
-
-function findRowIndex(rows: Entity[], id: string): number {
-  const index = lastUpdatedIndexes.get(rows);
-  return index !== undefined && rows[index].id === id
-    ? index
-    : rows.findIndex(row => row.id === id);
-}
-
 /** Applies a change to a newest-first list. Applying it again has no effect. */
 function applyChange(rows: Entity[], change: RowChange): Entity[] {
   const index = findRowIndex(rows, change.id);
   if (index === -1) {
     return change.kind === 'insert' ? [change.entity].concat(rows) : rows;
   }
-  const result = rows.slice();
-  if (change.kind === 'delete') {
-    result.splice(index, 1);
-  } else {
-    result[index] = change.entity;
-    lastUpdatedIndexes.set(result, index);
-  }
-  return result;
+  return change.kind === 'delete'
+    ? removeItem(rows, change.id)
+    : replaceRow(rows, index, change.entity);
 }
 
 /** The query of a whole table: loaded once, then patched by each commit. */
